@@ -1,0 +1,97 @@
+import enum
+import uuid
+from datetime import datetime
+
+from sqlalchemy import CheckConstraint, ForeignKey, SmallInteger
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from goodstead.content.models import Level
+from goodstead.database import Base, CreationTime, OwnerId, UpdateTime, UuidPrimaryKey
+
+SESSION_MINUTES = (10, 20, 30, 45)
+
+
+class Role(enum.StrEnum):
+    MEMBER = "member"
+    COACH = "coach"
+    EDITOR = "editor"
+
+
+class Goal(enum.StrEnum):
+    LESS_PAIN = "less-pain"
+    BETTER_SLEEP = "better-sleep"
+    LESS_STRESS = "less-stress"
+    BETTER_BALANCE = "better-balance"
+    WEIGHT_LOSS = "weight-loss"
+    DIABETES = "diabetes"
+    ENJOYMENT = "enjoyment"
+
+
+class TextScale(enum.StrEnum):
+    NORMAL = "normal"
+    LARGE = "large"
+    XL = "xl"
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UuidPrimaryKey]
+    # Stored in lower case, which makes the unique constraint case-insensitive.
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    # On the user rather than the profile, because staff have a name and no profile.
+    display_name: Mapped[str]
+    role: Mapped[Role]
+    created_at: Mapped[CreationTime]
+    terms_accepted_at: Mapped[datetime | None]
+    deactivated_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+
+    profile: Mapped["Profile | None"] = relationship(back_populates="user", passive_deletes="all")
+
+
+class Profile(Base):
+    """A member's questionnaire answers. It exists once onboarding is complete."""
+
+    __tablename__ = "profiles"
+    __table_args__ = (
+        CheckConstraint(f"session_minutes IN {SESSION_MINUTES}", name="session_minutes"),
+        CheckConstraint("cardinality(available_days) BETWEEN 1 AND 7", name="available_days"),
+    )
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    birth_year: Mapped[int]
+    level: Mapped[Level]
+    conditions: Mapped[list[str]]
+    goals: Mapped[list[str]]
+    # Weekdays, with 0 for Sunday.
+    available_days: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
+    session_minutes: Mapped[int]
+    text_scale: Mapped[TextScale] = mapped_column(default=TextScale.NORMAL)
+    time_zone: Mapped[str]
+    # Whether a doctor has said that exercise is safe. Read only with the heart condition.
+    medical_clearance: Mapped[bool] = mapped_column(default=False)
+    health_consent_at: Mapped[CreationTime]
+    level_changed_at: Mapped[CreationTime]
+    updated_at: Mapped[UpdateTime]
+
+    user: Mapped[User] = relationship(back_populates="profile")
+
+    @property
+    def display_name(self) -> str:
+        return self.user.display_name
+
+
+class RefreshToken(Base):
+    """One signed-in device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "refresh_tokens"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[OwnerId] = mapped_column(index=True)
+    created_at: Mapped[CreationTime]
+    last_used_at: Mapped[CreationTime]

@@ -1,0 +1,41 @@
+"""Issuing and revoking JSON Web Tokens."""
+
+import uuid
+from dataclasses import dataclass
+from datetime import timedelta
+
+from flask_jwt_extended import create_access_token, create_refresh_token
+from sqlalchemy import delete
+
+from goodstead.accounts.models import RefreshToken, User
+from goodstead.extensions import db
+
+REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+# The claim that holds the id of the device's RefreshToken row.
+DEVICE_CLAIM = "sid"
+ROLE_CLAIM = "role"
+
+
+@dataclass(frozen=True)
+class TokenPair:
+    access_token: str
+    refresh_token: str
+
+
+def sign_tokens(user: User, device_id: uuid.UUID) -> TokenPair:
+    claims = {DEVICE_CLAIM: str(device_id), ROLE_CLAIM: user.role}
+    return TokenPair(
+        access_token=create_access_token(str(user.id), additional_claims=claims),
+        refresh_token=create_refresh_token(str(user.id), additional_claims=claims),
+    )
+
+
+def register_device(user: User) -> TokenPair:
+    device = RefreshToken(user_id=user.id)
+    db.session.add(device)
+    db.session.flush()
+    return sign_tokens(user, device.id)
+
+
+def revoke_device(device_id: uuid.UUID) -> None:
+    db.session.execute(delete(RefreshToken).where(RefreshToken.id == device_id))

@@ -1,0 +1,83 @@
+"""The application factory."""
+
+from datetime import timedelta
+from pathlib import Path
+
+from flask import Flask
+from gevent import monkey
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from goodstead.accounts.routes import blueprint as accounts_blueprint
+from goodstead.accounts.tokens import REFRESH_TOKEN_LIFETIME
+from goodstead.api import OPENAPI_SETTINGS, Api
+from goodstead.billing.routes import blueprint as billing_blueprint
+from goodstead.coaching.routes import blueprint as coaching_blueprint
+from goodstead.community.routes import blueprint as community_blueprint
+from goodstead.config import Config
+from goodstead.content.routes import blueprint as content_blueprint
+from goodstead.context import Services
+from goodstead.errors import ApiError, render_api_error
+from goodstead.extensions import db, jwt, limiter, migrate, socketio
+from goodstead.jobs import create_celery
+from goodstead.media.routes import blueprint as media_blueprint
+from goodstead.programmes.routes import blueprint as programmes_blueprint
+from goodstead.progress.routes import blueprint as progress_blueprint
+from goodstead.transactions import commit_successful_request
+
+MAX_JSON_BODY_BYTES = 1024 * 1024
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+BLUEPRINTS = [
+    accounts_blueprint,
+    billing_blueprint,
+    coaching_blueprint,
+    community_blueprint,
+    content_blueprint,
+    media_blueprint,
+    programmes_blueprint,
+    progress_blueprint,
+]
+
+
+def create_app(config: Config, services: Services) -> Flask:
+    app = Flask("goodstead", static_folder=None)
+    app.config.update(
+        OPENAPI_SETTINGS,
+        SECRET_KEY=config.secret_key,
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=config.database_url,
+        SQLALCHEMY_ENGINE_OPTIONS={
+            "connect_args": {"options": "-c timezone=UTC"},
+            # Parameters hold health answers and message text, which must not reach the logs.
+            "hide_parameters": True,
+        },
+        JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
+        JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
+        RATELIMIT_STORAGE_URI=config.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": 1, "socket_timeout": 1},
+        RATELIMIT_KEY_PREFIX=config.redis_namespace,
+    )
+    app.extensions["goodstead.config"] = config
+    app.extensions["goodstead.services"] = services
+
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    jwt.init_app(app)
+    limiter.init_app(app)
+    socketio.init_app(
+        app,
+        async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
+        message_queue=config.redis_url,
+        channel=f"{config.redis_namespace}:socketio",
+        # Sockets authenticate with a bearer token, not a cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+    )
+    app.extensions["celery"] = create_celery(app, config)
+
+    api = Api(app)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    app.register_error_handler(ApiError, render_api_error)
+    app.after_request(commit_successful_request)
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.proxy_count, x_proto=0)  # type: ignore[method-assign]
+    return app

@@ -1,0 +1,3 @@
+from goodstead.api import Blueprint
+
+blueprint = Blueprint("community", __name__)

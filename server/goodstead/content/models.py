@@ -1,0 +1,135 @@
+import enum
+import uuid
+from datetime import datetime
+
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, and_
+from sqlalchemy.orm import Mapped, mapped_column
+
+from goodstead.database import Base, UpdateTime, UuidPrimaryKey
+
+
+class Level(enum.StrEnum):
+    BEGINNER = "beginner"
+    INTERMEDIATE = "intermediate"
+    ACTIVE = "active"
+
+    @property
+    def rank(self) -> int:
+        return list(Level).index(self)
+
+
+class Condition(enum.StrEnum):
+    BACK = "back"
+    KNEE = "knee"
+    HIP = "hip"
+    SHOULDER = "shoulder"
+    JOINTS = "joints"
+    DIABETES = "diabetes"
+    PELVIC_FLOOR = "pelvic-floor"
+    HEART = "heart"
+    NONE = "none"
+
+
+class DisciplineId(enum.StrEnum):
+    CARDIO = "cardio"
+    BEGINNER = "beginner"
+    CORE = "core"
+    STRENGTH = "strength"
+    BALANCE = "balance"
+    SHOULDER = "shoulder"
+    KNEE = "knee"
+    HIP = "hip"
+    BACK = "back"
+    JOINTS = "joints"
+    LATIN_DANCE = "latin-dance"
+    YOGA = "yoga"
+    PILATES = "pilates"
+    STRETCHING = "stretching"
+    BREATHING = "breathing"
+    PELVIC_FLOOR = "pelvic-floor"
+
+
+class SpaceId(enum.StrEnum):
+    NUTRITION = "nutrition"
+    THERAPY = "therapy"
+    PERSONAL_DEVELOPMENT = "personal-development"
+    MEDITATION = "meditation"
+    WELLBEING = "wellbeing"
+    HEALTH = "health"
+    PODCASTS = "podcasts"
+    PROGRAMMING = "programming"
+    DAILY_ROUTINE = "daily-routine"
+
+
+class ContentKind(enum.StrEnum):
+    VIDEO = "video"
+    AUDIO = "audio"
+    ARTICLE = "article"
+    TOOL = "tool"
+
+
+class ContentStatus(enum.StrEnum):
+    DRAFT = "draft"
+    PUBLISHED = "published"
+    ARCHIVED = "archived"
+
+
+class Posture(enum.StrEnum):
+    STANDING = "standing"
+    SEATED = "seated"
+    BOTH = "both"
+
+
+class Discipline(Base):
+    __tablename__ = "disciplines"
+
+    id: Mapped[DisciplineId] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    order: Mapped[int]
+
+
+class Space(Base):
+    __tablename__ = "spaces"
+
+    id: Mapped[SpaceId] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    order: Mapped[int]
+
+
+class ContentItem(Base):
+    __tablename__ = "content_items"
+    __table_args__ = (
+        CheckConstraint("NOT (premium AND discipline_id = 'beginner')", name="beginner_is_free"),
+        CheckConstraint("status <> 'published' OR published_at IS NOT NULL", name="published_at"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    kind: Mapped[ContentKind]
+    status: Mapped[ContentStatus] = mapped_column(default=ContentStatus.DRAFT)
+    title: Mapped[str]
+    # One sentence that is shown in lists and to members without an entitlement.
+    summary: Mapped[str] = mapped_column(default="")
+    # An article's text: `## ` headings, `- ` and `1. ` lists, and blank-line-separated paragraphs.
+    body: Mapped[str | None] = mapped_column(deferred=True, deferred_group="text")
+    # WebVTT.
+    captions: Mapped[str | None] = mapped_column(deferred=True, deferred_group="text")
+    transcript: Mapped[str | None] = mapped_column(deferred=True, deferred_group="text")
+    media_key: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("media_assets.key"), index=True)
+    poster_key: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("media_assets.key"), index=True)
+    duration_sec: Mapped[int | None]
+    page_count: Mapped[int | None]
+    discipline_id: Mapped[DisciplineId | None] = mapped_column(ForeignKey("disciplines.id"))
+    space_id: Mapped[SpaceId | None] = mapped_column(ForeignKey("spaces.id"))
+    level: Mapped[Level] = mapped_column(default=Level.BEGINNER)
+    contraindications: Mapped[list[str]] = mapped_column(default=list)
+    equipment: Mapped[list[str]] = mapped_column(default=list)
+    posture: Mapped[Posture | None]
+    floor_work: Mapped[bool] = mapped_column(default=False)
+    premium: Mapped[bool] = mapped_column(default=True)
+    is_new: Mapped[bool] = mapped_column(default=False)
+    published_at: Mapped[datetime | None] = mapped_column(index=True)
+    updated_at: Mapped[UpdateTime] = mapped_column(index=True)
+
+    @classmethod
+    def is_visible_at(cls, time: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+        return and_(cls.status == ContentStatus.PUBLISHED, cls.published_at <= time)

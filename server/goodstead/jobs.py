@@ -1,0 +1,44 @@
+"""The Celery application."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from goodstead.config import Config
+from goodstead.transactions import commit_transaction, run_after_commit
+
+# Periodic tasks by name, with their intervals in seconds or as crontabs.
+TASK_SCHEDULES: dict[str, Any] = {}
+
+
+def create_celery(app: Flask, config: Config) -> Celery:
+    class TransactionalTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> None:
+            with app.app_context():
+                self.run(*args, **kwargs)
+                commit_transaction()
+
+    celery: Celery = Celery(app.name, task_cls=TransactionalTask)
+    celery.conf.update(
+        broker_url=config.redis_url,
+        broker_transport_options={
+            "global_keyprefix": f"{config.redis_namespace}:",
+            # A request must not wait for an unreachable broker.
+            "max_retries": 0,
+            "socket_connect_timeout": 1,
+        },
+        task_publish_retry=False,
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        beat_schedule={
+            name: {"task": name, "schedule": schedule} for name, schedule in TASK_SCHEDULES.items()
+        },
+    )
+    celery.set_default()
+    return celery
+
+
+def enqueue_after_commit(task: "Task[..., None]", *args: str) -> None:
+    """Enqueue `task` if the transaction commits. The task is dropped while Redis is down."""
+    run_after_commit(lambda: task.delay(*args))

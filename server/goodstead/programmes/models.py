@@ -1,0 +1,107 @@
+import enum
+import uuid
+from datetime import date, datetime
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from goodstead.content.models import ContentItem
+from goodstead.database import Base, CreationTime, OwnerId, UuidPrimaryKey
+
+
+class ProgrammeAuthor(enum.StrEnum):
+    AUTO = "auto"
+    COACH = "coach"
+
+
+class PlannedSessionStatus(enum.StrEnum):
+    PLANNED = "planned"
+    DONE = "done"
+    SKIPPED = "skipped"
+
+
+class PainFlagKind(enum.StrEnum):
+    PAIN = "pain"
+    UNWELL = "unwell"
+
+
+class Programme(Base):
+    __tablename__ = "programmes"
+    __table_args__ = (UniqueConstraint("user_id", "week_start"),)
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[OwnerId]
+    # A Monday in the member's time zone.
+    week_start: Mapped[date]
+    version: Mapped[int] = mapped_column(default=1)
+    generated_by: Mapped[ProgrammeAuthor] = mapped_column(default=ProgrammeAuthor.AUTO)
+
+    sessions: Mapped[list["PlannedSession"]] = relationship(
+        order_by="PlannedSession.order", cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+class PlannedSession(Base):
+    __tablename__ = "planned_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    programme_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("programmes.id", ondelete="CASCADE"), index=True
+    )
+    content_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("content_items.id"))
+    order: Mapped[int]
+    status: Mapped[PlannedSessionStatus] = mapped_column(default=PlannedSessionStatus.PLANNED)
+
+    content: Mapped[ContentItem] = relationship()
+
+
+class SessionLog(Base):
+    """One completed or stopped exercise session. The app generates `id`."""
+
+    __tablename__ = "session_logs"
+    __table_args__ = (
+        Index(None, "user_id", "completed_at", "id"),
+        CheckConstraint("effort BETWEEN 1 AND 5", name="effort"),
+        CheckConstraint("pain BETWEEN 0 AND 10", name="pain"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[OwnerId]
+    content_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("content_items.id"))
+    planned_session_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("planned_sessions.id", ondelete="SET NULL"), index=True
+    )
+    completed_at: Mapped[datetime]
+    stopped_early: Mapped[bool] = mapped_column(default=False)
+    active_seconds: Mapped[int]
+    effort: Mapped[int | None]
+    pain: Mapped[int | None]
+    # A Condition value that names a body area, or "other".
+    pain_area: Mapped[str | None]
+
+
+class PainFlag(Base):
+    """A pain rating of 7 or more, or a report of feeling unwell, that a coach must resolve."""
+
+    __tablename__ = "pain_flags"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[OwnerId] = mapped_column(index=True)
+    kind: Mapped[PainFlagKind]
+    content_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("content_items.id"))
+    session_log_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("session_logs.id", ondelete="CASCADE"), unique=True
+    )
+    pain: Mapped[int | None]
+    pain_area: Mapped[str | None]
+    created_at: Mapped[CreationTime]
+    # When the flag was raised or last reopened. Coaches are e-mailed once per opening.
+    opened_at: Mapped[CreationTime]
+    # The member's next-day answer: better, same or worse.
+    follow_up_answer: Mapped[str | None]
+    follow_up_answered_at: Mapped[datetime | None]
+    resolved_at: Mapped[datetime | None] = mapped_column(index=True)
+    resolved_by_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL")
+    )
+    resolution_note: Mapped[str | None]
