@@ -1,4 +1,7 @@
-export const PRODUCT_IDS = ['com.goodstead.app.premium.monthly', 'com.goodstead.app.premium.yearly'] as const;
+export const PRODUCT_IDS = [
+  'com.goodstead.app.premium.monthly',
+  'com.goodstead.app.premium.yearly',
+] as const;
 
 export type Store = 'app_store' | 'google_play';
 

@@ -1,0 +1,75 @@
+// These Tailwind classes work in the browser preview and do nothing on a phone.
+const WEB_ONLY_CLASS =
+  '/(^| )(grid|fixed|truncate|(space|divide|ring|bg-gradient)-[^ ]+)( |$)/';
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['build/', 'server/', 'test-results/', 'src/api/schema.d.ts'],
+  rules: {
+    '@typescript-eslint/no-explicit-any': 'error',
+    'no-console': 'error',
+    // Styles that depend on the theme or the text scale are computed inline.
+    'react-native/no-inline-styles': 'off',
+    'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+  },
+  overrides: [
+    {
+      files: ['src/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          'document',
+          'localStorage',
+          'window',
+        ],
+        'no-restricted-imports': [
+          'error',
+          {
+            paths: [
+              {
+                name: 'react-native',
+                importNames: ['Alert', 'SafeAreaView', 'Text'],
+                message: 'Use the component in src/components.',
+              },
+              {
+                name: 'lucide-react-native',
+                message: 'Import lucide-react-native/icons/<name>.',
+              },
+            ],
+            patterns: ['**/dev/**'],
+          },
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: `JSXAttribute[name.name="className"] Literal[value=${WEB_ONLY_CLASS}]`,
+            message: 'This class has no effect on a phone.',
+          },
+          {
+            selector: `JSXAttribute[name.name="className"] TemplateElement[value.raw=${WEB_ONLY_CLASS}]`,
+            message: 'This class has no effect on a phone.',
+          },
+          {
+            selector:
+              'JSXAttribute[name.name="style"] > JSXExpressionContainer > ArrowFunctionExpression',
+            message: 'NativeWind drops a style function; use an active: class.',
+          },
+          {
+            selector:
+              'JSXOpeningElement[name.object.name="Animated"] > JSXAttribute[name.name="className"]',
+            message: 'Animated components ignore className; use style.',
+          },
+        ],
+      },
+    },
+    {files: ['jest/**'], env: {jest: true}},
+    {files: ['dev/preview/**', 'e2e/**'], env: {browser: true}},
+    {
+      files: ['scripts/**'],
+      env: {node: true},
+      parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+      rules: {'no-console': 'off'},
+    },
+  ],
+};

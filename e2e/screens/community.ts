@@ -1,0 +1,3 @@
+import type {ScreenScenarios} from './ScreenScenario';
+
+export const communityScenarios: ScreenScenarios = {};

@@ -1,0 +1,8 @@
+import {apiClient} from './client';
+import type {Schemas} from './types';
+
+export type Entitlement = Schemas['Entitlement'];
+
+export async function fetchEntitlement(): Promise<Entitlement> {
+  return (await apiClient.get('/entitlement')).data;
+}

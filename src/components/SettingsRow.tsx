@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {View} from 'react-native';
+import {useTheme} from '../themes/useTheme';
+import {Card} from './Card';
+import {Icon, type IconComponent} from './Icon';
+import {Text} from './Text';
+
+interface SettingsRowProps {
+  icon: IconComponent;
+  label: string;
+  value?: string;
+  isDestructive?: boolean;
+  onPress(): void;
+}
+
+export function SettingsRow({
+  icon,
+  label,
+  value,
+  isDestructive = false,
+  onPress,
+}: SettingsRowProps) {
+  const {textScale} = useTheme();
+  return (
+    <Card
+      padding="none"
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 p-2 pr-3">
+      {textScale < 1.6 && (
+        <View
+          className={`h-10 w-10 items-center justify-center rounded-thumbnail ${isDestructive ? 'bg-danger-soft' : 'bg-primary-soft'}`}>
+          <Icon
+            icon={icon}
+            color={isDestructive ? 'danger' : 'primary'}
+            size={22}
+          />
+        </View>
+      )}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 pl-0.5">
+        <Text
+          variant="bodyStrong"
+          color={isDestructive ? 'danger' : 'textPrimary'}
+          className="max-w-full">
+          {label}
+        </Text>
+        {value && (
+          <Text variant="label" color="textSecondary" className="max-w-full">
+            {value}
+          </Text>
+        )}
+      </View>
+      <Icon icon={ChevronRight} color="textSecondary" />
+    </Card>
+  );
+}

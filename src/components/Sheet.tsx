@@ -1,0 +1,75 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scrimColor} from '../themes/colors';
+import {ThemeScope} from '../themes/ThemeScope';
+import {useTheme} from '../themes/useTheme';
+import {Text} from './Text';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+  onClose(): void;
+  /** Buttons that stay below the scrolling content. One of them closes the sheet. */
+  footer?: ReactNode;
+}
+
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const {isDark} = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
+      <ThemeScope isDark={isDark}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, {backgroundColor: scrimColor}]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{
+            flex: 1,
+            justifyContent: 'flex-end',
+            paddingTop: insets.top + 16,
+            pointerEvents: 'box-none',
+          }}>
+          <View
+            onAccessibilityEscape={onClose}
+            className="w-full max-w-[560px] shrink self-center rounded-t-sheet bg-surface"
+            style={{paddingBottom: Math.max(insets.bottom, 16)}}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{gap: 12, padding: 20, paddingBottom: 8}}>
+              <Text variant="heading">{title}</Text>
+              {children}
+            </ScrollView>
+            {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,62 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SquarePlay from 'lucide-react-native/icons/square-play';
+import Users from 'lucide-react-native/icons/users';
+import {ChatScreen} from '../screens/chat/ChatScreen';
+import {CommunityScreen} from '../screens/community/CommunityScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {LibraryNavigator} from './LibraryNavigator';
+import {ProgrammeScreen} from '../screens/programme/ProgrammeScreen';
+import {SpacesNavigator} from './SpacesNavigator';
+import {billingScreens} from './groups/billingScreens';
+import {communityScreens} from './groups/communityScreens';
+import {contentScreens} from './groups/contentScreens';
+import {notificationScreens} from './groups/notificationScreens';
+import {playerScreens} from './groups/playerScreens';
+import {programmeScreens} from './groups/programmeScreens';
+import {progressScreens} from './groups/progressScreens';
+import {settingsScreens} from './groups/settingsScreens';
+import {FloatingTabBar} from './components/FloatingTabBar';
+import {Stack, stackScreenOptions, Tab} from './navigators';
+
+const icons = {
+  Home: House,
+  Programme: CalendarCheck,
+  Library: SquarePlay,
+  Spaces: LayoutGrid,
+  Community: Users,
+  Coach: MessageCircle,
+};
+
+function MemberTabs() {
+  return (
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <FloatingTabBar {...props} icons={icons} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Programme" component={ProgrammeScreen} />
+      <Tab.Screen name="Library" component={LibraryNavigator} />
+      <Tab.Screen name="Spaces" component={SpacesNavigator} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Coach" component={ChatScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function MemberNavigator() {
+  return (
+    <Stack.Navigator screenOptions={stackScreenOptions}>
+      <Stack.Screen name="Tabs" component={MemberTabs} />
+      {billingScreens}
+      {communityScreens}
+      {contentScreens}
+      {notificationScreens}
+      {playerScreens}
+      {programmeScreens}
+      {progressScreens}
+      {settingsScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,6 @@
+export type BillingParamList = {
+  Paywall: {contentId?: string} | undefined;
+  Subscription: undefined;
+};
+
+export const billingScreens = <></>;

@@ -1,0 +1,5 @@
+export type CoachParamList = {
+  CoachThread: {threadId: string};
+};
+
+export const coachScreens = <></>;

@@ -1,0 +1,5 @@
+export type CommunityParamList = {
+  BlockedMembers: undefined;
+};
+
+export const communityScreens = <></>;

@@ -1,0 +1,5 @@
+export type ContentParamList = {
+  Article: {contentId: string};
+};
+
+export const contentScreens = <></>;

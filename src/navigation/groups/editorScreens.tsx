@@ -1,0 +1,5 @@
+export type EditorParamList = {
+  ContentForm: {contentId?: string} | undefined;
+};
+
+export const editorScreens = <></>;

@@ -1,0 +1,5 @@
+export type NotificationParamList = {
+  NotificationSettings: undefined;
+};
+
+export const notificationScreens = <></>;

@@ -1,0 +1,5 @@
+export type PlayerParamList = {
+  Player: {contentId: string; plannedSessionId?: string};
+};
+
+export const playerScreens = <></>;

@@ -1,0 +1,5 @@
+export type ProgrammeParamList = {
+  SessionDetail: {contentId: string; plannedSessionId?: string};
+};
+
+export const programmeScreens = <></>;

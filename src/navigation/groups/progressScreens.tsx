@@ -1,0 +1,5 @@
+export type ProgressParamList = {
+  Progress: undefined;
+};
+
+export const progressScreens = <></>;

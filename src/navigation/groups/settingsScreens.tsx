@@ -1,0 +1,6 @@
+export type SettingsParamList = {
+  Settings: undefined;
+  EditAnswer: {step: 'age' | 'level' | 'conditions' | 'availability' | 'goals'};
+};
+
+export const settingsScreens = <></>;

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
+import {QueryClient} from '@tanstack/react-query';
+import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist` keeps the query's data on the phone, for offline use and instant starts. */
+    queryMeta: {persist?: boolean};
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        staleTime: 30_000,
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+        // A failure shows the cached data with Retry at once, rather than after more timeouts.
+        retry: false,
+      },
+      // Writes that must survive being offline go through the outbox. The others fail visibly.
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
+}
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'queries',
+  }),
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // The default would drop a query's data from storage when a refetch fails.
+    shouldDehydrateQuery: query =>
+      query.meta?.persist === true && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+};

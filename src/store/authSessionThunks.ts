@@ -1,0 +1,40 @@
+import {type AuthSession, revokeAuthSession} from '../api/auth';
+import {getTokenManager} from '../api/client';
+import {persistOptions} from '../query/queryClient';
+import {authSessionEnded, signedIn, userDataCleared} from './authSessionSlice';
+import type {AppThunk} from './store';
+
+function clearUserData(): AppThunk {
+  return async (dispatch, _getState, {queryClient}) => {
+    queryClient.clear();
+    await persistOptions.persister.removeClient();
+    dispatch(userDataCleared());
+  };
+}
+
+export function startAuthSession({
+  accessToken,
+  refreshToken,
+  user,
+}: AuthSession): AppThunk {
+  return async (dispatch, getState) => {
+    if (getState().authSession.dataOwnerId !== user.id) {
+      await dispatch(clearUserData());
+    }
+    await getTokenManager().replaceTokens({accessToken, refreshToken});
+    dispatch(signedIn(user));
+  };
+}
+
+export function signOut(): AppThunk {
+  return async dispatch => {
+    const tokens = await getTokenManager().getTokens();
+    dispatch(authSessionEnded());
+    await getTokenManager().replaceTokens(null);
+    await dispatch(clearUserData());
+    if (tokens) {
+      // Signing out works offline: a token that is not revoked has been erased, and expires.
+      revokeAuthSession(tokens.refreshToken).catch(() => {});
+    }
+  };
+}
