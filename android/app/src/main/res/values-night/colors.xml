@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B1423</color>
+    <color name="primary">#9BCDFF</color>
+</resources>
