@@ -1,0 +1,31 @@
+import type {LocalFile} from '../LocalFile';
+
+export interface DownloadOptions {
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  /** Aborting rejects the download with an error that satisfies axios' `isCancel`. */
+  signal?: AbortSignal;
+}
+
+export class DownloadStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`Download expected HTTP status 200; got ${status}`);
+  }
+}
+
+/**
+ * Files that survive a restart. Paths are relative to the documents directory, whose
+ * absolute path changes when iOS updates the app. A write creates missing directories
+ * and replaces an existing file.
+ */
+export interface FileStorage {
+  /** Stores the complete body of a 200 response, or rejects and stores nothing. */
+  download(url: string, path: string, options?: DownloadOptions): Promise<void>;
+  copyFile(source: LocalFile, path: string): Promise<void>;
+  writeText(path: string, text: string): Promise<void>;
+  exists(path: string): Promise<boolean>;
+  /** Returns a URI for display, sharing or upload. Persist `path`, never the URI. */
+  getUri(path: string): Promise<string>;
+  /** Removes a file, or a directory with its contents. A missing path is not an error. */
+  remove(path: string): Promise<void>;
+}
