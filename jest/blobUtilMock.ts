@@ -40,12 +40,21 @@ const fs = {
   exists: async (path: string) => files.has(path) || directories.has(path),
   async mkdir(path: string) {
     if (directories.has(path)) {
-      throw Object.assign(new Error(`${path} already exists`), {code: 'EEXIST'});
+      throw Object.assign(new Error(`${path} already exists`), {
+        code: 'EEXIST',
+      });
     }
-    path.split('/').forEach((_, index, segments) => directories.add(segments.slice(0, index + 1).join('/')));
+    path
+      .split('/')
+      .forEach((_, index, segments) =>
+        directories.add(segments.slice(0, index + 1).join('/')),
+      );
   },
   async cp(source: string, destination: string) {
-    if (files.has(destination) || !directories.has(destination.replace(/\/[^/]*$/, ''))) {
+    if (
+      files.has(destination) ||
+      !directories.has(destination.replace(/\/[^/]*$/, ''))
+    ) {
       throw new Error(`Cannot create ${destination}`);
     }
     files.set(destination, readFile(source));
@@ -58,17 +67,28 @@ const fs = {
     files.set(path, text);
   },
   async appendFile(path: string, data: string, encoding: string) {
-    files.set(path, readFile(path) + (encoding === 'uri' ? readFile(data) : data));
+    files.set(
+      path,
+      readFile(path) + (encoding === 'uri' ? readFile(data) : data),
+    );
   },
   async unlink(path: string) {
-    [...files.keys()].filter(key => key === path || key.startsWith(`${path}/`)).forEach(key => files.delete(key));
+    [...files.keys()]
+      .filter(key => key === path || key.startsWith(`${path}/`))
+      .forEach(key => files.delete(key));
   },
 };
 
-function startTransfer(outputPath: string | undefined, url: string, headers?: Record<string, string>, bodyPath?: string) {
+function startTransfer(
+  outputPath: string | undefined,
+  url: string,
+  headers?: Record<string, string>,
+  bodyPath?: string,
+) {
   let progressListener: Transfer['reportProgress'] = () => {};
   let rejectTransfer: (error: Error) => void;
-  const storeOutput = (text: string) => outputPath && files.set(outputPath, text);
+  const storeOutput = (text: string) =>
+    outputPath && files.set(outputPath, text);
   const promise = new Promise((resolve, reject) => {
     rejectTransfer = reject;
     storeOutput('partial');
@@ -76,7 +96,8 @@ function startTransfer(outputPath: string | undefined, url: string, headers?: Re
       url,
       headers,
       body: bodyPath && readFile(bodyPath),
-      reportProgress: (bytes, totalBytes) => progressListener(bytes, totalBytes),
+      reportProgress: (bytes, totalBytes) =>
+        progressListener(bytes, totalBytes),
       respond(status, body) {
         storeOutput(body);
         resolve({info: () => ({status, headers: {}}), text: () => body});
@@ -100,7 +121,11 @@ export default {
   fs,
   wrap: (path: string) => path,
   config: ({path}: {path?: string}) => ({
-    fetch: (_method: string, url: string, headers?: Record<string, string>, bodyPath?: string) =>
-      startTransfer(path, url, headers, bodyPath),
+    fetch: (
+      _method: string,
+      url: string,
+      headers?: Record<string, string>,
+      bodyPath?: string,
+    ) => startTransfer(path, url, headers, bodyPath),
   }),
 };

@@ -1,10 +1,24 @@
 import type {AppServices} from '../../src/native/services';
 import {browserCrashReporter} from './adapters/browserCrashReporter';
+import {browserFilePicker} from './adapters/browserFilePicker';
+import {browserFileSharing} from './adapters/browserFileSharing';
+import {browserFileStorage} from './adapters/browserFileStorage';
+import {browserFileUploader} from './adapters/browserFileUploader';
+import {BrowserKeepAwake} from './adapters/BrowserKeepAwake';
+import {BrowserNotificationScheduler} from './adapters/BrowserNotificationScheduler';
+import {BrowserPdfViewer} from './adapters/BrowserPdfViewer';
 import {browserTokenStorage} from './adapters/browserTokenStorage';
 
 export const browserServices: AppServices = {
   // Vite proxies this path to the API server.
   apiUrl: `${window.location.origin}/api`,
   crashReporter: browserCrashReporter,
+  filePicker: browserFilePicker,
+  fileSharing: browserFileSharing,
+  fileStorage: browserFileStorage,
+  fileUploader: browserFileUploader,
+  keepAwake: new BrowserKeepAwake(),
+  notificationScheduler: new BrowserNotificationScheduler(),
+  PdfViewer: BrowserPdfViewer,
   tokenStorage: browserTokenStorage,
 };

@@ -1,4 +1,7 @@
-import type {FilePicker, PickResult} from '../../src/native/filePicker/FilePicker';
+import type {
+  FilePicker,
+  PickResult,
+} from '../../src/native/filePicker/FilePicker';
 
 export class FakeFilePicker implements FilePicker {
   /** What every pick resolves to. */

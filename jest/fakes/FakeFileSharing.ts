@@ -1,4 +1,7 @@
-import type {FileSharing, SharedFile} from '../../src/native/fileSharing/FileSharing';
+import type {
+  FileSharing,
+  SharedFile,
+} from '../../src/native/fileSharing/FileSharing';
 
 export class FakeFileSharing implements FileSharing {
   readonly sharedFiles: SharedFile[] = [];

@@ -30,8 +30,12 @@ export class FakeNotificationScheduler implements NotificationScheduler {
     this.hasOpenedSettings = true;
   }
 
-  async replaceReminders(schedule: WeeklySchedule, content: NotificationContent) {
-    this.reminders = schedule.weekdays.length > 0 ? {schedule, content} : undefined;
+  async replaceReminders(
+    schedule: WeeklySchedule,
+    content: NotificationContent,
+  ) {
+    this.reminders =
+      schedule.weekdays.length > 0 ? {schedule, content} : undefined;
   }
 
   async showNotification(content: NotificationContent) {

@@ -1,4 +1,7 @@
-import type {DownloadOptions, FileStorage} from '../../src/native/fileStorage/FileStorage';
+import type {
+  DownloadOptions,
+  FileStorage,
+} from '../../src/native/fileStorage/FileStorage';
 import type {LocalFile} from '../../src/native/LocalFile';
 
 export class InMemoryFileStorage implements FileStorage {
@@ -37,5 +40,9 @@ export class InMemoryFileStorage implements FileStorage {
         this.files.delete(storedPath);
       }
     }
+  }
+
+  async removeAll() {
+    this.files.clear();
   }
 }

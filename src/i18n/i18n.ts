@@ -10,6 +10,7 @@ import editor from './locales/en/editor.json';
 import errors from './locales/en/errors.json';
 import home from './locales/en/home.json';
 import library from './locales/en/library.json';
+import notificationChannels from './locales/en/notificationChannels.json';
 import notifications from './locales/en/notifications.json';
 import onboarding from './locales/en/onboarding.json';
 import player from './locales/en/player.json';
@@ -29,6 +30,7 @@ const en = {
   errors,
   home,
   library,
+  notificationChannels,
   notifications,
   onboarding,
   player,

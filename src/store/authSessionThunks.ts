@@ -5,10 +5,12 @@ import {authSessionEnded, signedIn, userDataCleared} from './authSessionSlice';
 import type {AppThunk} from './store';
 
 function clearUserData(): AppThunk {
-  return async (dispatch, _getState, {queryClient}) => {
+  return async (dispatch, _getState, {queryClient, services}) => {
     queryClient.clear();
     await persistOptions.persister.removeClient();
     dispatch(userDataCleared());
+    await services.fileStorage.removeAll();
+    await services.notificationScheduler.cancelAll();
   };
 }
 

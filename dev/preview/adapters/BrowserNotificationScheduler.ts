@@ -26,7 +26,10 @@ export class BrowserNotificationScheduler implements NotificationScheduler {
     window.alert('Allow notifications in this browser’s site settings.');
   }
 
-  async replaceReminders(schedule: WeeklySchedule, content: NotificationContent): Promise<void> {
+  async replaceReminders(
+    schedule: WeeklySchedule,
+    content: NotificationContent,
+  ): Promise<void> {
     window.clearTimeout(this.reminderTimer);
     const [nextTime] = listReminderTimes(schedule, new Date());
     if (nextTime) {
@@ -37,7 +40,11 @@ export class BrowserNotificationScheduler implements NotificationScheduler {
     }
   }
 
-  async showNotification({title, body, target}: NotificationContent): Promise<void> {
+  async showNotification({
+    title,
+    body,
+    target,
+  }: NotificationContent): Promise<void> {
     const notification = new Notification(title, {body, tag: target});
     notification.addEventListener('click', () => {
       window.focus();

@@ -1,4 +1,9 @@
-import {getDocument, GlobalWorkerOptions, PDFWorker, type PDFDocumentProxy} from 'pdfjs-dist';
+import {
+  getDocument,
+  GlobalWorkerOptions,
+  PDFWorker,
+  type PDFDocumentProxy,
+} from 'pdfjs-dist';
 import workerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {Image, ScrollView, StyleSheet} from 'react-native';
@@ -15,11 +20,17 @@ const RENDER_SCALE = 2;
 GlobalWorkerOptions.workerSrc = workerUrl;
 const worker = new PDFWorker();
 
-async function renderPage(pdf: PDFDocumentProxy, pageNumber: number): Promise<PageImage> {
+async function renderPage(
+  pdf: PDFDocumentProxy,
+  pageNumber: number,
+): Promise<PageImage> {
   const page = await pdf.getPage(pageNumber);
   const viewport = page.getViewport({scale: RENDER_SCALE});
   const {width, height} = viewport;
-  const canvas = Object.assign(document.createElement('canvas'), {width, height});
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width,
+    height,
+  });
   await page.render({canvas, viewport}).promise;
   return {uri: canvas.toDataURL(), aspectRatio: width / height};
 }
@@ -27,13 +38,21 @@ async function renderPage(pdf: PDFDocumentProxy, pageNumber: number): Promise<Pa
 async function renderPages(url: string): Promise<PageImage[]> {
   const pdf = await getDocument({url, worker}).promise;
   try {
-    return await Promise.all(Array.from({length: pdf.numPages}, (_, index) => renderPage(pdf, index + 1)));
+    return await Promise.all(
+      Array.from({length: pdf.numPages}, (_, index) =>
+        renderPage(pdf, index + 1),
+      ),
+    );
   } finally {
     await pdf.destroy();
   }
 }
 
-export function BrowserPdfViewer({uri, onLoad, onError}: PdfViewerProps): ReactElement {
+export function BrowserPdfViewer({
+  uri,
+  onLoad,
+  onError,
+}: PdfViewerProps): ReactElement {
   const [pages, setPages] = useState<PageImage[]>([]);
   const showPages = useEffectEvent((renderedPages: PageImage[]) => {
     setPages(renderedPages);

@@ -1,4 +1,8 @@
-import type {DocumentKind, FilePicker, PickResult} from '../../../src/native/filePicker/FilePicker';
+import type {
+  DocumentKind,
+  FilePicker,
+  PickResult,
+} from '../../../src/native/filePicker/FilePicker';
 
 const ACCEPTED_DOCUMENT_TYPES: Record<DocumentKind, string> = {
   audio: 'audio/*',
@@ -7,7 +11,11 @@ const ACCEPTED_DOCUMENT_TYPES: Record<DocumentKind, string> = {
 };
 
 async function pickFile(accept: string): Promise<PickResult> {
-  const input = Object.assign(document.createElement('input'), {type: 'file', accept, hidden: true});
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept,
+    hidden: true,
+  });
   document.body.append(input);
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
@@ -21,7 +29,12 @@ async function pickFile(accept: string): Promise<PickResult> {
   }
   return {
     outcome: 'picked',
-    file: {uri: URL.createObjectURL(file), name: file.name, mimeType: file.type, sizeBytes: file.size},
+    file: {
+      uri: URL.createObjectURL(file),
+      name: file.name,
+      mimeType: file.type,
+      sizeBytes: file.size,
+    },
   };
 }
 

@@ -1,4 +1,7 @@
-import type {FileSharing, SharedFile} from '../../../src/native/fileSharing/FileSharing';
+import type {
+  FileSharing,
+  SharedFile,
+} from '../../../src/native/fileSharing/FileSharing';
 
 /** Saves the file to the browser's downloads, since desktop browsers lack a share sheet. */
 export const browserFileSharing: FileSharing = {

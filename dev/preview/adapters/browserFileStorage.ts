@@ -1,5 +1,9 @@
 import axios from 'axios';
-import {DownloadStatusError, type DownloadOptions, type FileStorage} from '../../../src/native/fileStorage/FileStorage';
+import {
+  DownloadStatusError,
+  type DownloadOptions,
+  type FileStorage,
+} from '../../../src/native/fileStorage/FileStorage';
 import type {LocalFile} from '../../../src/native/LocalFile';
 import {readBlob} from './readBlob';
 
@@ -20,7 +24,11 @@ function findStoredResponse(path: string): Promise<Response | undefined> {
 
 /** Keeps files in Cache Storage, which survives a reload and is readable offline. */
 export const browserFileStorage: FileStorage = {
-  async download(url: string, path: string, {onProgress, signal}: DownloadOptions = {}): Promise<void> {
+  async download(
+    url: string,
+    path: string,
+    {onProgress, signal}: DownloadOptions = {},
+  ): Promise<void> {
     const response = await axios.get<Blob>(url, {
       responseType: 'blob',
       validateStatus: null,
@@ -56,7 +64,13 @@ export const browserFileStorage: FileStorage = {
   async remove(path: string): Promise<void> {
     const cache = await caches.open(CACHE_NAME);
     const key = getCacheKey(path);
-    const requests = (await cache.keys()).filter(({url}) => url === key || url.startsWith(`${key}/`));
+    const requests = (await cache.keys()).filter(
+      ({url}) => url === key || url.startsWith(`${key}/`),
+    );
     await Promise.all(requests.map(request => cache.delete(request)));
+  },
+
+  async removeAll(): Promise<void> {
+    await caches.delete(CACHE_NAME);
   },
 };

@@ -13,19 +13,32 @@ jest.mock('@react-native-documents/picker', () => ({
 
 const CONTENT_URI = 'content://downloads/7';
 
-
 function selectDocument() {
-  (pick as jest.Mock).mockResolvedValue([{uri: CONTENT_URI, name: 'sleep.mp3', type: 'audio/mpeg', size: 900}]);
+  (pick as jest.Mock).mockResolvedValue([
+    {uri: CONTENT_URI, name: 'sleep.mp3', type: 'audio/mpeg', size: 900},
+  ]);
 }
 
 test('a picked photo has its URI, name, MIME type and size', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({
-    assets: [{uri: 'file:///tmp/a.jpg', fileName: 'a.jpg', type: 'image/jpeg', fileSize: 42}],
+    assets: [
+      {
+        uri: 'file:///tmp/a.jpg',
+        fileName: 'a.jpg',
+        type: 'image/jpeg',
+        fileSize: 42,
+      },
+    ],
   });
 
   expect(await nativeFilePicker.pickPhoto()).toEqual({
     outcome: 'picked',
-    file: {uri: 'file:///tmp/a.jpg', name: 'a.jpg', mimeType: 'image/jpeg', sizeBytes: 42},
+    file: {
+      uri: 'file:///tmp/a.jpg',
+      name: 'a.jpg',
+      mimeType: 'image/jpeg',
+      sizeBytes: 42,
+    },
   });
 });
 
@@ -42,30 +55,58 @@ test('the permission error code is a denial', async () => {
 });
 
 test('another error code rejects with its message', async () => {
-  jest.mocked(launchImageLibrary).mockResolvedValue({errorCode: 'others', errorMessage: 'Unsupported file type'});
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({
+      errorCode: 'others',
+      errorMessage: 'Unsupported file type',
+    });
 
-  await expect(nativeFilePicker.pickPhoto()).rejects.toThrow('Unsupported file type');
+  await expect(nativeFilePicker.pickPhoto()).rejects.toThrow(
+    'Unsupported file type',
+  );
 });
 
 test('a picked document refers to its local copy', async () => {
   selectDocument();
-  jest.mocked(keepLocalCopy).mockResolvedValue([{status: 'success', sourceUri: CONTENT_URI, localUri: 'file:///cache/sleep.mp3'}]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([
+      {
+        status: 'success',
+        sourceUri: CONTENT_URI,
+        localUri: 'file:///cache/sleep.mp3',
+      },
+    ]);
 
   expect(await nativeFilePicker.pickDocument('audio')).toEqual({
     outcome: 'picked',
-    file: {uri: 'file:///cache/sleep.mp3', name: 'sleep.mp3', mimeType: 'audio/mpeg', sizeBytes: 900},
+    file: {
+      uri: 'file:///cache/sleep.mp3',
+      name: 'sleep.mp3',
+      mimeType: 'audio/mpeg',
+      sizeBytes: 900,
+    },
   });
 });
 
 test('a failed local copy rejects', async () => {
   selectDocument();
-  jest.mocked(keepLocalCopy).mockResolvedValue([{status: 'error', sourceUri: CONTENT_URI, copyError: 'No space left'}]);
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValue([
+      {status: 'error', sourceUri: CONTENT_URI, copyError: 'No space left'},
+    ]);
 
-  await expect(nativeFilePicker.pickDocument('audio')).rejects.toThrow('No space left');
+  await expect(nativeFilePicker.pickDocument('audio')).rejects.toThrow(
+    'No space left',
+  );
 });
 
 test('closing the document picker is a cancellation', async () => {
   jest.mocked(pick).mockRejectedValue({code: 'OPERATION_CANCELED'});
 
-  expect(await nativeFilePicker.pickDocument('pdf')).toEqual({outcome: 'cancelled'});
+  expect(await nativeFilePicker.pickDocument('pdf')).toEqual({
+    outcome: 'cancelled',
+  });
 });

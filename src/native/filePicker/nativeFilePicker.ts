@@ -1,5 +1,14 @@
-import {errorCodes, isErrorWithCode, keepLocalCopy, pick, types} from '@react-native-documents/picker';
-import {launchImageLibrary, type ImageLibraryOptions} from 'react-native-image-picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import {
+  launchImageLibrary,
+  type ImageLibraryOptions,
+} from 'react-native-image-picker';
 import type {LocalFile} from '../LocalFile';
 import type {DocumentKind, FilePicker, PickResult} from './FilePicker';
 
@@ -15,8 +24,11 @@ const DOCUMENT_TYPES: Record<DocumentKind, string> = {
   captions: types.allFiles,
 };
 
-async function pickFromLibrary(options: ImageLibraryOptions): Promise<PickResult> {
-  const {didCancel, errorCode, errorMessage, assets} = await launchImageLibrary(options);
+async function pickFromLibrary(
+  options: ImageLibraryOptions,
+): Promise<PickResult> {
+  const {didCancel, errorCode, errorMessage, assets} =
+    await launchImageLibrary(options);
   if (didCancel) {
     return {outcome: 'cancelled'};
   }
@@ -25,7 +37,9 @@ async function pickFromLibrary(options: ImageLibraryOptions): Promise<PickResult
   }
   const asset = assets?.[0];
   if (!asset?.uri) {
-    throw new Error(`launchImageLibrary returned no asset: ${errorMessage ?? errorCode}`);
+    throw new Error(
+      `launchImageLibrary returned no asset: ${errorMessage ?? errorCode}`,
+    );
   }
   const file = {
     uri: asset.uri,
@@ -47,24 +61,40 @@ async function importDocument(kind: DocumentKind): Promise<LocalFile> {
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  return {uri: copy.localUri, name, mimeType: picked.type ?? FALLBACK_MIME_TYPE, sizeBytes: picked.size ?? 0};
+  return {
+    uri: copy.localUri,
+    name,
+    mimeType: picked.type ?? FALLBACK_MIME_TYPE,
+    sizeBytes: picked.size ?? 0,
+  };
 }
 
 export const nativeFilePicker: FilePicker = {
   pickPhoto(): Promise<PickResult> {
-    return pickFromLibrary({mediaType: 'photo', maxWidth: MAX_PHOTO_PIXELS, maxHeight: MAX_PHOTO_PIXELS, quality: 0.9});
+    return pickFromLibrary({
+      mediaType: 'photo',
+      maxWidth: MAX_PHOTO_PIXELS,
+      maxHeight: MAX_PHOTO_PIXELS,
+      quality: 0.9,
+    });
   },
 
   pickVideo(): Promise<PickResult> {
     // 'current' skips the transcoding that iOS would do first; the server transcodes.
-    return pickFromLibrary({mediaType: 'video', assetRepresentationMode: 'current'});
+    return pickFromLibrary({
+      mediaType: 'video',
+      assetRepresentationMode: 'current',
+    });
   },
 
   async pickDocument(kind: DocumentKind): Promise<PickResult> {
     try {
       return {outcome: 'picked', file: await importDocument(kind)};
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
         return {outcome: 'cancelled'};
       }
       throw error;

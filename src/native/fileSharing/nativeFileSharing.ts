@@ -3,6 +3,11 @@ import type {FileSharing, SharedFile} from './FileSharing';
 
 export const nativeFileSharing: FileSharing = {
   async shareFile({uri, name, mimeType}: SharedFile): Promise<void> {
-    await Share.open({url: uri, type: mimeType, title: name, failOnCancel: false});
+    await Share.open({
+      url: uri,
+      type: mimeType,
+      title: name,
+      failOnCancel: false,
+    });
   },
 };

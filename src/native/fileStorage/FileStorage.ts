@@ -14,9 +14,9 @@ export class DownloadStatusError extends Error {
 }
 
 /**
- * Files that survive a restart. Paths are relative to the documents directory, whose
- * absolute path changes when iOS updates the app. A write creates missing directories
- * and replaces an existing file.
+ * The signed-in user's files, which survive a restart and are removed at sign-out. Paths are
+ * relative, because the absolute path of the documents directory changes when iOS updates the
+ * app. A write creates missing directories and replaces an existing file.
  */
 export interface FileStorage {
   /** Stores the complete body of a 200 response, or rejects and stores nothing. */
@@ -28,4 +28,5 @@ export interface FileStorage {
   getUri(path: string): Promise<string>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   remove(path: string): Promise<void>;
+  removeAll(): Promise<void>;
 }

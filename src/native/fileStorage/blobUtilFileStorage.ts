@@ -3,14 +3,22 @@ import {v4 as generateUuid} from 'uuid';
 import {awaitTransfer} from '../awaitTransfer';
 import {convertPathToUri, convertUriToPath} from '../fileUri';
 import type {LocalFile} from '../LocalFile';
-import {DownloadStatusError, type DownloadOptions, type FileStorage} from './FileStorage';
+import {
+  DownloadStatusError,
+  type DownloadOptions,
+  type FileStorage,
+} from './FileStorage';
 
 const IDLE_TIMEOUT_MS = 15_000;
 
 const {fs} = ReactNativeBlobUtil;
 
+function getRootDirectory(): string {
+  return `${fs.dirs.DocumentDir}/user`;
+}
+
 function resolvePath(path: string): string {
-  return `${fs.dirs.DocumentDir}/${path}`;
+  return `${getRootDirectory()}/${path}`;
 }
 
 async function removeIfPresent(absolutePath: string): Promise<void> {
@@ -31,13 +39,20 @@ async function prepareDestination(absolutePath: string): Promise<void> {
 }
 
 export const blobUtilFileStorage: FileStorage = {
-  async download(url: string, path: string, {onProgress, signal}: DownloadOptions = {}): Promise<void> {
+  async download(
+    url: string,
+    path: string,
+    {onProgress, signal}: DownloadOptions = {},
+  ): Promise<void> {
     // blob-util writes error pages and partial bodies to its path, so `path` gets only the result.
     const temporaryPath = `${fs.dirs.CacheDir}/download-${generateUuid()}`;
     try {
       const response = await awaitTransfer(
         () =>
-          ReactNativeBlobUtil.config({path: temporaryPath, timeout: IDLE_TIMEOUT_MS})
+          ReactNativeBlobUtil.config({
+            path: temporaryPath,
+            timeout: IDLE_TIMEOUT_MS,
+          })
             .fetch('GET', url)
             .progress((receivedBytes, totalBytes) => {
               if (totalBytes > 0) {
@@ -76,5 +91,9 @@ export const blobUtilFileStorage: FileStorage = {
 
   remove(path: string): Promise<void> {
     return removeIfPresent(resolvePath(path));
+  },
+
+  removeAll(): Promise<void> {
+    return removeIfPresent(getRootDirectory());
   },
 };

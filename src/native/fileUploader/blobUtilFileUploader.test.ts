@@ -1,10 +1,21 @@
 import axios, {CanceledError, type AxiosRequestConfig} from 'axios';
-import {files, resetFileSystem, setTransferHandler} from '../../../jest/blobUtilMock';
+import {
+  files,
+  resetFileSystem,
+  setTransferHandler,
+} from '../../../jest/blobUtilMock';
 import {blobUtilFileUploader} from './blobUtilFileUploader';
 
-jest.mock('react-native-blob-util', () => require('../../../jest/blobUtilMock'));
+jest.mock('react-native-blob-util', () =>
+  require('../../../jest/blobUtilMock'),
+);
 
-const VIDEO = {uri: 'file:///tmp/knee.mov', name: 'knee.mov', mimeType: 'video/quicktime', sizeBytes: 1000};
+const VIDEO = {
+  uri: 'file:///tmp/knee.mov',
+  name: 'knee.mov',
+  mimeType: 'video/quicktime',
+  sizeBytes: 1000,
+};
 
 const client = axios.create({baseURL: 'https://api.example.com'});
 client.interceptors.request.use(config => {
@@ -32,7 +43,10 @@ beforeEach(() => {
 test('the body is one multipart field named file', async () => {
   const {headers, body} = await captureRequest();
 
-  const boundary = headers['Content-Type'].replace('multipart/form-data; boundary=', '');
+  const boundary = headers['Content-Type'].replace(
+    'multipart/form-data; boundary=',
+    '',
+  );
   expect(body.split('\r\n')).toEqual([
     `--${boundary}`,
     'Content-Disposition: form-data; name="file"; filename="knee.mov"',
@@ -45,7 +59,10 @@ test('the body is one multipart field named file', async () => {
 });
 
 test('quotes and line breaks in the file name are escaped', async () => {
-  const {body} = await captureRequest({}, {...VIDEO, name: 'the "best"\r\n.mov'});
+  const {body} = await captureRequest(
+    {},
+    {...VIDEO, name: 'the "best"\r\n.mov'},
+  );
 
   expect(body).toContain('filename="the %22best%22%0D%0A.mov"');
 });
@@ -79,24 +96,33 @@ test('an error status rejects with the parsed response', async () => {
 test('a lost connection rejects as a network error', async () => {
   setTransferHandler(transfer => transfer.interrupt());
 
-  await expect(uploadFile()).rejects.toMatchObject({isAxiosError: true, code: 'ERR_NETWORK'});
+  await expect(uploadFile()).rejects.toMatchObject({
+    isAxiosError: true,
+    code: 'ERR_NETWORK',
+  });
 });
 
 test('an aborted upload rejects as cancelled', async () => {
   const controller = new AbortController();
   setTransferHandler(() => controller.abort());
 
-  await expect(uploadFile({signal: controller.signal})).rejects.toBeInstanceOf(CanceledError);
+  await expect(uploadFile({signal: controller.signal})).rejects.toBeInstanceOf(
+    CanceledError,
+  );
 });
 
 test('progress is reported once per percentage and never exceeds 1', async () => {
   const fractions: unknown[] = [];
   setTransferHandler(transfer => {
-    [500, 501, 1200].forEach(sentBytes => transfer.reportProgress(sentBytes, -1));
+    [500, 501, 1200].forEach(sentBytes =>
+      transfer.reportProgress(sentBytes, -1),
+    );
     transfer.respond(201, '{}');
   });
 
-  await uploadFile({onUploadProgress: ({progress}) => fractions.push(progress)});
+  await uploadFile({
+    onUploadProgress: ({progress}) => fractions.push(progress),
+  });
 
   expect(fractions).toEqual([0.5, 1]);
 });

@@ -16,7 +16,7 @@ test('activate takes a lock', async () => {
 });
 
 test('deactivate releases the lock that activate took', async () => {
-    await expoKeepAwake.activate();
+  await expoKeepAwake.activate();
 
   await expoKeepAwake.deactivate();
 

@@ -2,20 +2,35 @@
  * @jest-environment ./jest/TimeZoneEnvironment.js
  * @jest-environment-options {"timeZone": "Europe/London"}
  */
-import notifee, {AuthorizationStatus, EventType, type TimestampTrigger} from '@notifee/react-native';
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+  type TimestampTrigger,
+} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {NotifeeNotificationScheduler} from './NotifeeNotificationScheduler';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 
-const REMINDER = {title: 'Time to move', body: 'Your session is ready.', target: 'programme'} as const;
+const REMINDER = {
+  title: 'Time to move',
+  body: 'Your session is ready.',
+  target: 'programme',
+} as const;
 const SUNDAYS_AT_NINE = {weekdays: [0], hour: 9, minute: 0};
-const CHAT_TAP = {type: EventType.PRESS, detail: {notification: {data: {target: 'chat'}}}};
+const CHAT_TAP = {
+  type: EventType.PRESS,
+  detail: {notification: {data: {target: 'chat'}}},
+};
 
 const mockedNotifee = jest.mocked(notifee);
 
 function getTriggers() {
-  return mockedNotifee.createTriggerNotification.mock.calls.map(([, trigger]) => trigger as TimestampTrigger);
+  return mockedNotifee.createTriggerNotification.mock.calls.map(
+    ([, trigger]) => trigger as TimestampTrigger,
+  );
 }
 
 function getTriggerTimes() {
@@ -36,7 +51,10 @@ afterEach(() => jest.useRealTimers());
 
 describe('reminders', () => {
   test('09:00 in London stays 09:00 across 28 March 2027', async () => {
-    await new NotifeeNotificationScheduler().replaceReminders(SUNDAYS_AT_NINE, REMINDER);
+    await new NotifeeNotificationScheduler().replaceReminders(
+      SUNDAYS_AT_NINE,
+      REMINDER,
+    );
 
     expect(getTriggerTimes().slice(0, 3)).toEqual([
       '2027-03-21T09:00:00.000Z',
@@ -46,25 +64,39 @@ describe('reminders', () => {
   });
 
   test('no trigger repeats, since Android repeats by a fixed interval', async () => {
-    await new NotifeeNotificationScheduler().replaceReminders(SUNDAYS_AT_NINE, REMINDER);
+    await new NotifeeNotificationScheduler().replaceReminders(
+      SUNDAYS_AT_NINE,
+      REMINDER,
+    );
 
-    expect(new Set(getTriggers().map(trigger => trigger.repeatFrequency))).toEqual(new Set([undefined]));
+    expect(
+      new Set(getTriggers().map(trigger => trigger.repeatFrequency)),
+    ).toEqual(new Set([undefined]));
   });
 
   test('a time that has passed today starts next week', async () => {
-    await new NotifeeNotificationScheduler().replaceReminders({weekdays: [6], hour: 9, minute: 30}, REMINDER);
+    await new NotifeeNotificationScheduler().replaceReminders(
+      {weekdays: [6], hour: 9, minute: 30},
+      REMINDER,
+    );
 
     expect(getTriggerTimes()[0]).toBe('2027-03-27T09:30:00.000Z');
   });
 
   test("daily reminders fill seven weeks within Android's limit of 50", async () => {
-    await new NotifeeNotificationScheduler().replaceReminders({...SUNDAYS_AT_NINE, weekdays: [0, 1, 2, 3, 4, 5, 6]}, REMINDER);
+    await new NotifeeNotificationScheduler().replaceReminders(
+      {...SUNDAYS_AT_NINE, weekdays: [0, 1, 2, 3, 4, 5, 6]},
+      REMINDER,
+    );
 
     expect(getTriggers()).toHaveLength(49);
   });
 
   test('no weekdays cancels the earlier reminders and creates none', async () => {
-    await new NotifeeNotificationScheduler().replaceReminders({...SUNDAYS_AT_NINE, weekdays: []}, REMINDER);
+    await new NotifeeNotificationScheduler().replaceReminders(
+      {...SUNDAYS_AT_NINE, weekdays: []},
+      REMINDER,
+    );
 
     expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith();
     expect(getTriggers()).toEqual([]);
@@ -76,15 +108,26 @@ test.each([
   [AuthorizationStatus.DENIED, false],
   [AuthorizationStatus.AUTHORIZED, true],
   [AuthorizationStatus.PROVISIONAL, true],
-])('authorization status %i gives permission %s', async (authorizationStatus, expected) => {
-  const settings = await notifee.getNotificationSettings();
-  mockedNotifee.requestPermission.mockResolvedValueOnce({...settings, authorizationStatus});
+])(
+  'authorization status %i gives permission %s',
+  async (authorizationStatus, expected) => {
+    const settings = await notifee.getNotificationSettings();
+    mockedNotifee.requestPermission.mockResolvedValueOnce({
+      ...settings,
+      authorizationStatus,
+    });
 
-  expect(await new NotifeeNotificationScheduler().requestPermission()).toBe(expected);
-});
+    expect(await new NotifeeNotificationScheduler().requestPermission()).toBe(
+      expected,
+    );
+  },
+);
 
 test('a shown notification carries its target and opens the app when tapped', async () => {
-  await new NotifeeNotificationScheduler().showNotification({...REMINDER, target: 'chat'});
+  await new NotifeeNotificationScheduler().showNotification({
+    ...REMINDER,
+    target: 'chat',
+  });
 
   expect(mockedNotifee.displayNotification.mock.lastCall?.[0]).toMatchObject({
     data: {target: 'chat'},
@@ -119,7 +162,10 @@ describe('taps', () => {
   });
 
   test('the tap that launched the app reaches a later listener once', async () => {
-    mockedNotifee.getInitialNotification.mockResolvedValue({...CHAT_TAP.detail, pressAction: {id: 'default'}});
+    mockedNotifee.getInitialNotification.mockResolvedValue({
+      ...CHAT_TAP.detail,
+      pressAction: {id: 'default'},
+    });
     const scheduler = new NotifeeNotificationScheduler();
     if (Platform.OS === 'ios') {
       getForegroundHandler()(CHAT_TAP);

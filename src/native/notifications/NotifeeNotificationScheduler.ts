@@ -38,14 +38,22 @@ async function createChannel(id: ChannelId): Promise<void> {
   });
 }
 
-function buildNotification(id: string, channelId: ChannelId, {title, body, target}: NotificationContent): Notification {
+function buildNotification(
+  id: string,
+  channelId: ChannelId,
+  {title, body, target}: NotificationContent,
+): Notification {
   return {
     id,
     title,
     body,
     data: {target},
     // Without pressAction a tap does not open the app.
-    android: {channelId, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      pressAction: {id: 'default'},
+    },
     ios: {sound: 'default'},
   };
 }
@@ -59,7 +67,9 @@ export class NotifeeNotificationScheduler implements NotificationScheduler {
     notifee.onBackgroundEvent(async event => this.handleEvent(event));
     // iOS reports the tap that launched the app as an event.
     if (Platform.OS === 'android') {
-      notifee.getInitialNotification().then(initial => this.handleTap(initial?.notification));
+      notifee
+        .getInitialNotification()
+        .then(initial => this.handleTap(initial?.notification));
     }
   }
 
@@ -72,30 +82,43 @@ export class NotifeeNotificationScheduler implements NotificationScheduler {
   }
 
   openSettings(): Promise<void> {
-    return Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings();
+    return Platform.OS === 'android'
+      ? notifee.openNotificationSettings()
+      : Linking.openSettings();
   }
 
   // RepeatFrequency.WEEKLY adds 168 hours on Android, which shifts the local time at a
   // daylight saving change, so every occurrence is its own trigger.
-  async replaceReminders(schedule: WeeklySchedule, content: NotificationContent): Promise<void> {
+  async replaceReminders(
+    schedule: WeeklySchedule,
+    content: NotificationContent,
+  ): Promise<void> {
     await notifee.cancelTriggerNotifications();
     await createChannel('reminders');
-    const times = listReminderTimes(schedule, new Date(Date.now() + MIN_LEAD_TIME_MS));
+    const times = listReminderTimes(
+      schedule,
+      new Date(Date.now() + MIN_LEAD_TIME_MS),
+    );
     await Promise.all(
       times.map((time, index) =>
-        notifee.createTriggerNotification(buildNotification(`reminder-${index}`, 'reminders', content), {
-          type: TriggerType.TIMESTAMP,
-          timestamp: time.getTime(),
-          // An inexact alarm fires in Doze mode and needs no exact-alarm permission.
-          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
-        }),
+        notifee.createTriggerNotification(
+          buildNotification(`reminder-${index}`, 'reminders', content),
+          {
+            type: TriggerType.TIMESTAMP,
+            timestamp: time.getTime(),
+            // An inexact alarm fires in Doze mode and needs no exact-alarm permission.
+            alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+          },
+        ),
       ),
     );
   }
 
   async showNotification(content: NotificationContent): Promise<void> {
     await createChannel('messages');
-    await notifee.displayNotification(buildNotification(content.target, 'messages', content));
+    await notifee.displayNotification(
+      buildNotification(content.target, 'messages', content),
+    );
   }
 
   setBadgeCount(count: number): Promise<void> {
@@ -118,7 +141,9 @@ export class NotifeeNotificationScheduler implements NotificationScheduler {
   }
 
   private handleTap(notification: Notification | undefined): void {
-    const target = NOTIFICATION_TARGETS.find(known => known === notification?.data?.target);
+    const target = NOTIFICATION_TARGETS.find(
+      known => known === notification?.data?.target,
+    );
     if (target) {
       this.tapDispatcher.dispatchTap(target);
     }

@@ -28,7 +28,10 @@ export interface NotificationScheduler {
    * Replaces all reminders with the next occurrences of `schedule`, about seven weeks' worth
    * or more. Call it on every launch to extend them. Empty `weekdays` cancels them.
    */
-  replaceReminders(schedule: WeeklySchedule, content: NotificationContent): Promise<void>;
+  replaceReminders(
+    schedule: WeeklySchedule,
+    content: NotificationContent,
+  ): Promise<void>;
   /** Replaces a notification that is still shown for the same target. */
   showNotification(content: NotificationContent): Promise<void>;
   setBadgeCount(count: number): Promise<void>;

@@ -16,7 +16,12 @@ test('onLoad receives only the page count', () => {
   const onLoad = jest.fn();
   render(<NativePdfViewer uri={URI} onLoad={onLoad} onError={jest.fn()} />);
 
-  fireEvent(screen.UNSAFE_getByType(Pdf), 'loadComplete', 3, '/documents/tool.pdf');
+  fireEvent(
+    screen.UNSAFE_getByType(Pdf),
+    'loadComplete',
+    3,
+    '/documents/tool.pdf',
+  );
 
   expect(onLoad.mock.calls).toEqual([[3]]);
 });

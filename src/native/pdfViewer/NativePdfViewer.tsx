@@ -6,7 +6,11 @@ import type {PdfViewerProps} from './PdfViewer';
 const FIT_WIDTH = 0;
 const MAX_ZOOM = 5;
 
-export function NativePdfViewer({uri, onLoad, onError}: PdfViewerProps): ReactElement {
+export function NativePdfViewer({
+  uri,
+  onLoad,
+  onError,
+}: PdfViewerProps): ReactElement {
   return (
     <Pdf
       source={{uri}}

@@ -1,4 +1,8 @@
-import {TurboModuleRegistry, type CodegenTypes, type TurboModule} from 'react-native';
+import {
+  TurboModuleRegistry,
+  type CodegenTypes,
+  type TurboModule,
+} from 'react-native';
 
 export type NativePlan = {
   productId: string;

@@ -1,25 +1,39 @@
 import {Platform} from 'react-native';
 import NativePurchases, {type NativePurchase} from './NativePurchases';
-import {PRODUCT_IDS, type BuyResult, type Plan, type Purchase, type Purchases} from './Purchases';
+import {
+  PRODUCT_IDS,
+  type BuyResult,
+  type Plan,
+  type Purchase,
+  type Purchases,
+} from './Purchases';
 
-const PLAN_PERIODS: Record<string, Plan['period'] | undefined> = {P1M: 'month', P1Y: 'year'};
+const PLAN_PERIODS: Record<string, Plan['period'] | undefined> = {
+  P1M: 'month',
+  P1Y: 'year',
+};
 
 function convertPurchase(purchase: NativePurchase): Purchase {
-  return {...purchase, store: Platform.OS === 'ios' ? 'app_store' : 'google_play'};
+  return {
+    ...purchase,
+    store: Platform.OS === 'ios' ? 'app_store' : 'google_play',
+  };
 }
 
 export const storePurchases: Purchases = {
   async getPlans(): Promise<Plan[]> {
     const nativePlans = await NativePurchases.getPlans(PRODUCT_IDS);
     // The stores answer in any order and omit products that are not on sale.
-    const plans = PRODUCT_IDS.flatMap(id => nativePlans.filter(({productId}) => productId === id)).flatMap(
-      ({billingPeriod, ...plan}) => {
-        const period = PLAN_PERIODS[billingPeriod];
-        return period ? [{...plan, period}] : [];
-      },
-    );
+    const plans = PRODUCT_IDS.flatMap(id =>
+      nativePlans.filter(({productId}) => productId === id),
+    ).flatMap(({billingPeriod, ...plan}) => {
+      const period = PLAN_PERIODS[billingPeriod];
+      return period ? [{...plan, period}] : [];
+    });
     if (plans.length === 0) {
-      throw new Error(`The store has no monthly or yearly plan for ${PRODUCT_IDS.join(', ')}`);
+      throw new Error(
+        `The store has no monthly or yearly plan for ${PRODUCT_IDS.join(', ')}`,
+      );
     }
     return plans;
   },
@@ -47,7 +61,9 @@ export const storePurchases: Purchases = {
   },
 
   async getUnfinishedPurchases(): Promise<Purchase[]> {
-    return (await NativePurchases.getUnfinishedPurchases()).map(convertPurchase);
+    return (await NativePurchases.getUnfinishedPurchases()).map(
+      convertPurchase,
+    );
   },
 
   finishPurchase({transactionId}: Purchase): Promise<void> {
@@ -55,7 +71,9 @@ export const storePurchases: Purchases = {
   },
 
   addPurchaseListener(listener: (purchase: Purchase) => void): () => void {
-    const subscription = NativePurchases.onPurchase(purchase => listener(convertPurchase(purchase)));
+    const subscription = NativePurchases.onPurchase(purchase =>
+      listener(convertPurchase(purchase)),
+    );
     return () => subscription.remove();
   },
 };
