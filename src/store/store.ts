@@ -15,6 +15,7 @@ import {
 } from 'redux-persist';
 import type {AppServices} from '../native/services';
 import {authSessionSlice, userDataCleared} from './authSessionSlice';
+import {downloadsSlice} from './downloadsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
 
@@ -24,6 +25,7 @@ const migrations: MigrationManifest = {};
 
 const sliceReducer = combineSlices(
   authSessionSlice,
+  downloadsSlice,
   outboxSlice,
   preferencesSlice,
 );

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {ContentItem} from '../api/content';
+import {useAppSelector} from '../store/store';
+import {showToast} from '../utils/toast';
+import {useHasPremium} from './billingQueries';
+import {useIsOnline} from './useIsOnline';
+
+const ROUTE_NAMES = {
+  video: 'SessionDetail',
+  article: 'Article',
+  audio: 'AudioPlayer',
+  tool: 'Tool',
+} as const;
+
+export function useOpenContent() {
+  const {t} = useTranslation('library');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const hasPremium = useHasPremium();
+  const downloads = useAppSelector(state => state.downloads);
+
+  /** A downloaded tool stays open whatever the entitlement's state. */
+  function isLocked(item: ContentItem): boolean {
+    return item.premium && !hasPremium && !downloads[item.id];
+  }
+
+  /** Skips the entitlement check, for use straight after a purchase. */
+  function openUnlockedContent(item: ContentItem): void {
+    navigation.navigate(ROUTE_NAMES[item.kind], {contentId: item.id});
+  }
+
+  function openContent(item: ContentItem): void {
+    if (!isLocked(item)) {
+      openUnlockedContent(item);
+    } else if (isOnline) {
+      navigation.navigate('Paywall', {contentId: item.id});
+    } else {
+      showToast(t(`offline.${item.kind}`), 'error');
+    }
+  }
+
+  return {isLocked, openContent, openUnlockedContent};
+}
