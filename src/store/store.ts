@@ -18,6 +18,7 @@ import {authSessionSlice, userDataCleared} from './authSessionSlice';
 import {downloadsSlice} from './downloadsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
+import {programmeSlice} from './programmeSlice';
 
 /** Increase this, and add a migration under the new number, when a slice changes shape. */
 const STATE_VERSION = 1;
@@ -28,6 +29,7 @@ const sliceReducer = combineSlices(
   downloadsSlice,
   outboxSlice,
   preferencesSlice,
+  programmeSlice,
 );
 
 export type RootState = ReturnType<typeof sliceReducer>;
