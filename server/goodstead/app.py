@@ -20,6 +20,7 @@ from goodstead.errors import ApiError, render_api_error
 from goodstead.extensions import db, jwt, limiter, migrate, socketio
 from goodstead.jobs import create_celery
 from goodstead.media.routes import blueprint as media_blueprint
+from goodstead.media.uploads import UploadRequest
 from goodstead.programmes.routes import blueprint as programmes_blueprint
 from goodstead.progress.routes import blueprint as progress_blueprint
 from goodstead.transactions import commit_successful_request
@@ -41,6 +42,7 @@ BLUEPRINTS = [
 
 def create_app(config: Config, services: Services) -> Flask:
     app = Flask("goodstead", static_folder=None)
+    app.request_class = UploadRequest
     app.config.update(
         OPENAPI_SETTINGS,
         SECRET_KEY=config.secret_key,

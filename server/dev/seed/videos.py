@@ -72,7 +72,7 @@ def add_video_asset(discipline_id: str, duration_sec: int) -> uuid.UUID:
 def add_poster_assets() -> dict[str, uuid.UUID]:
     """Return the asset keys by file stem, such as `knee-2`."""
     return {
-        path.stem: add_asset(MediaKind.IMAGE, {POSTER_FILE_NAME: path}).key
+        path.stem: add_asset(MediaKind.POSTER, {POSTER_FILE_NAME: path}).key
         for path in (SAMPLES_DIRECTORY / "posters").glob("*.webp")
     }
 

@@ -115,6 +115,11 @@ class ContentItem(Base):
     captions: Mapped[str | None] = mapped_column(deferred=True, deferred_group="text")
     transcript: Mapped[str | None] = mapped_column(deferred=True, deferred_group="text")
     media_key: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("media_assets.key"), index=True)
+    # An upload that is processing or has failed. It replaces media_key when it becomes ready.
+    pending_media_key: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("media_assets.key"), index=True
+    )
+    # An uploaded poster, or else media_key, whose asset holds a frame of the video.
     poster_key: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("media_assets.key"), index=True)
     duration_sec: Mapped[int | None]
     page_count: Mapped[int | None]
@@ -129,6 +134,10 @@ class ContentItem(Base):
     is_new: Mapped[bool] = mapped_column(default=False)
     published_at: Mapped[datetime | None] = mapped_column(index=True)
     updated_at: Mapped[UpdateTime] = mapped_column(index=True)
+    # Counts editors' saves, so that a save based on an older version can be refused.
+    version: Mapped[int] = mapped_column(server_default="1")
+    # Identifies the manifest row that created the item, also after the item is renamed.
+    import_key: Mapped[str | None] = mapped_column(unique=True)
 
     @classmethod
     def is_visible_at(cls, time: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:

@@ -1,5 +1,6 @@
 import enum
 import uuid
+from datetime import datetime
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
@@ -11,7 +12,10 @@ class MediaKind(enum.StrEnum):
     VIDEO = "video"
     AUDIO = "audio"
     PDF = "pdf"
+    # A photo in a post, which is served only from a signed URL.
     IMAGE = "image"
+    # A content item's picture, which is public.
+    POSTER = "poster"
 
 
 class MediaStatus(enum.StrEnum):
@@ -30,7 +34,16 @@ class MediaAsset(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     kind: Mapped[MediaKind]
-    status: Mapped[MediaStatus]
+    status: Mapped[MediaStatus] = mapped_column(index=True)
+    # The name of an editor's source file. A photo's name is not stored.
+    file_name: Mapped[str | None]
+    # Why processing failed: the `code` of a MediaError.
+    error_code: Mapped[str | None]
+    attempt_count: Mapped[int] = mapped_column(server_default="0")
+    # A worker extends its lease while it transcodes. After expiry, any worker can claim the asset.
+    lease_expires_at: Mapped[datetime | None]
+    # When the clean-up task first found no row that references the asset.
+    unreferenced_since: Mapped[datetime | None]
     duration_sec: Mapped[int | None]
     page_count: Mapped[int | None]
     width: Mapped[int | None]

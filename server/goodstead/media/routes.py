@@ -2,12 +2,35 @@ import uuid
 
 from flask import Response
 
+from goodstead.accounts.authentication import get_principal, require_role
+from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
+from goodstead.extensions import limiter
+from goodstead.media import service
 from goodstead.media.delivery import send_asset_file
+from goodstead.media.models import MediaAsset, MediaKind
+from goodstead.media.schemas import FILE_REQUEST_BODY, MediaAssetSchema, UploadQuerySchema
 from goodstead.media.storage import POSTER_FILE_NAME
 from goodstead.media.urls import verify_media_token
 
 blueprint = Blueprint("media", __name__)
+
+
+@blueprint.post("/media")
+@require_role(*Role)
+@limiter.limit("60/minute", key_func=lambda: str(get_principal().user_id))
+@blueprint.doc(requestBody=FILE_REQUEST_BODY)
+@blueprint.arguments(UploadQuerySchema, location="query")
+@blueprint.response(201, MediaAssetSchema)
+def upload_media(kind: MediaKind) -> MediaAsset:
+    return service.upload_file(get_principal(), kind)
+
+
+@blueprint.get("/media/<uuid:key>")
+@require_role(Role.EDITOR)
+@blueprint.response(200, MediaAssetSchema)
+def get_media_asset(key: uuid.UUID) -> MediaAsset:
+    return service.get_content_asset(key)
 
 
 @blueprint.get("/media/<token>/<path:path>")
