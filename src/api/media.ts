@@ -30,7 +30,7 @@ const MAX_FILE_BYTES: Record<UploadKind, number> = {
  * without reading it, which a phone that is still sending can see as a lost connection.
  */
 export function assertFileSize(file: LocalFile, kind: UploadKind): void {
-  if ((file.sizeBytes ?? 0) > MAX_FILE_BYTES[kind]) {
+  if (file.sizeBytes > MAX_FILE_BYTES[kind]) {
     throw new ApiError(`${kind}_too_large`, 413);
   }
 }
