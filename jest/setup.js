@@ -14,6 +14,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => {
+  const {FakeSocket} = require('./fakes/FakeSocket');
+  return {io: (url, options) => new FakeSocket(url, options)};
+});
 
 configure({asyncUtilTimeout: 15_000});
 

@@ -82,3 +82,8 @@ body,
   display: block;
   color: #3a4763;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

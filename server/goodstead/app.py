@@ -4,7 +4,6 @@ from datetime import timedelta
 from pathlib import Path
 
 from flask import Flask
-from gevent import monkey
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from goodstead.accounts.routes import blueprint as accounts_blueprint
@@ -17,12 +16,13 @@ from goodstead.config import Config
 from goodstead.content.routes import blueprint as content_blueprint
 from goodstead.context import Services
 from goodstead.errors import ApiError, render_api_error
-from goodstead.extensions import db, jwt, limiter, migrate, socketio
+from goodstead.extensions import db, jwt, limiter, migrate
 from goodstead.jobs import create_celery
 from goodstead.media.routes import blueprint as media_blueprint
 from goodstead.media.uploads import UploadRequest
 from goodstead.programmes.routes import blueprint as programmes_blueprint
 from goodstead.progress.routes import blueprint as progress_blueprint
+from goodstead.sockets import init_sockets
 from goodstead.transactions import commit_successful_request
 
 MAX_JSON_BODY_BYTES = 1024 * 1024
@@ -66,14 +66,7 @@ def create_app(config: Config, services: Services) -> Flask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)
-    socketio.init_app(
-        app,
-        async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
-        message_queue=config.redis_url,
-        channel=f"{config.redis_namespace}:socketio",
-        # Sockets authenticate with a bearer token, not a cookie, so the origin grants nothing.
-        cors_allowed_origins="*",
-    )
+    init_sockets(app, config)
     app.extensions["celery"] = create_celery(app, config)
 
     api = Api(app)

@@ -7,6 +7,7 @@ import {useEffect} from 'react';
 import {StatusBar} from 'react-native';
 import type {User} from '../api/auth';
 import {CurrentUserContext} from '../hooks/useCurrentUser';
+import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useServices} from '../native/services';
 import {useAppSelector} from '../store/store';
 import {useTheme} from '../themes/useTheme';
@@ -50,6 +51,7 @@ export function RootNavigator() {
     () => crashReporter.setUser(user && {id: user.id, role: user.role}),
     [crashReporter, user],
   );
+  useLiveUpdates(user?.id);
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (

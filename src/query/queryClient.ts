@@ -5,8 +5,12 @@ import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-clie
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `persist` keeps the query's data on the phone, for offline use and instant starts. */
-    queryMeta: {persist?: boolean};
+    queryMeta: {
+      /** Keeps the query's data on the phone, for offline use and instant starts. */
+      persist?: boolean;
+      /** Stops socket events and socket reconnects from refetching the query. */
+      ignoreLiveUpdates?: boolean;
+    };
   }
 }
 
