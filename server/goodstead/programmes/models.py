@@ -1,12 +1,16 @@
 import enum
 import uuid
 from datetime import date, datetime
+from typing import Any
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from goodstead.content.models import ContentItem
+from goodstead.content.models import ContentItem, Level
 from goodstead.database import Base, CreationTime, OwnerId, UuidPrimaryKey
+
+MIN_FLAGGED_PAIN = 7
 
 
 class ProgrammeAuthor(enum.StrEnum):
@@ -18,6 +22,30 @@ class PlannedSessionStatus(enum.StrEnum):
     PLANNED = "planned"
     DONE = "done"
     SKIPPED = "skipped"
+
+
+class PlannedSessionSource(enum.StrEnum):
+    AUTO = "auto"
+    COACH = "coach"
+    SWAP = "swap"
+
+
+class PainArea(enum.StrEnum):
+    """Every value but OTHER is also the id of a condition and of a discipline."""
+
+    BACK = "back"
+    KNEE = "knee"
+    HIP = "hip"
+    SHOULDER = "shoulder"
+    JOINTS = "joints"
+    PELVIC_FLOOR = "pelvic-floor"
+    OTHER = "other"
+
+
+class FollowUpAnswer(enum.StrEnum):
+    BETTER = "better"
+    SAME = "same"
+    WORSE = "worse"
 
 
 class PainFlagKind(enum.StrEnum):
@@ -35,6 +63,14 @@ class Programme(Base):
     week_start: Mapped[date]
     version: Mapped[int] = mapped_column(default=1)
     generated_by: Mapped[ProgrammeAuthor] = mapped_column(default=ProgrammeAuthor.AUTO)
+    # The answers, entitlement and flags that the week was generated from.
+    inputs: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
+    # Sessions that a coach removed, which regeneration does not replace.
+    removed_count: Mapped[int] = mapped_column(default=0)
+    # An accepted step up, which applies when the next week is generated.
+    next_level: Mapped[Level | None]
+    # When the member last answered a level offer. Each week copies it from the one before.
+    level_decided_at: Mapped[datetime | None]
 
     sessions: Mapped[list["PlannedSession"]] = relationship(
         order_by="PlannedSession.order", cascade="all, delete-orphan", passive_deletes=True
@@ -51,6 +87,9 @@ class PlannedSession(Base):
     content_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("content_items.id"))
     order: Mapped[int]
     status: Mapped[PlannedSessionStatus] = mapped_column(default=PlannedSessionStatus.PLANNED)
+    source: Mapped[PlannedSessionSource] = mapped_column(default=PlannedSessionSource.AUTO)
+    # Values of reasons.REASON_CODES.
+    reasons: Mapped[list[str]] = mapped_column(default=list)
 
     content: Mapped[ContentItem] = relationship()
 
@@ -68,6 +107,7 @@ class SessionLog(Base):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[OwnerId]
     content_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("content_items.id"))
+    # Set on the one log that completed the planned session.
     planned_session_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("planned_sessions.id", ondelete="SET NULL"), index=True
     )
@@ -76,8 +116,7 @@ class SessionLog(Base):
     active_seconds: Mapped[int]
     effort: Mapped[int | None]
     pain: Mapped[int | None]
-    # A Condition value that names a body area, or "other".
-    pain_area: Mapped[str | None]
+    pain_area: Mapped[PainArea | None]
 
 
 class PainFlag(Base):
@@ -93,15 +132,17 @@ class PainFlag(Base):
         ForeignKey("session_logs.id", ondelete="CASCADE"), unique=True
     )
     pain: Mapped[int | None]
-    pain_area: Mapped[str | None]
+    pain_area: Mapped[PainArea | None]
+    # When the member felt the pain. A report that was queued offline arrives later.
     created_at: Mapped[CreationTime]
     # When the flag was raised or last reopened. Coaches are e-mailed once per opening.
     opened_at: Mapped[CreationTime]
-    # The member's next-day answer: better, same or worse.
-    follow_up_answer: Mapped[str | None]
+    follow_up_answer: Mapped[FollowUpAnswer | None]
     follow_up_answered_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None] = mapped_column(index=True)
     resolved_by_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL")
     )
     resolution_note: Mapped[str | None]
+    # When the member dismissed the notice that a coach had followed up.
+    resolution_seen_at: Mapped[datetime | None]
