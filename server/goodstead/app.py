@@ -11,7 +11,10 @@ from goodstead.accounts.tokens import REFRESH_TOKEN_LIFETIME
 from goodstead.api import OPENAPI_SETTINGS, Api
 from goodstead.billing.routes import blueprint as billing_blueprint
 from goodstead.coaching.routes import blueprint as coaching_blueprint
-from goodstead.community.routes import blueprint as community_blueprint
+from goodstead.community.routes.blocks import blueprint as blocks_blueprint
+from goodstead.community.routes.comments import blueprint as comments_blueprint
+from goodstead.community.routes.moderation import blueprint as moderation_blueprint
+from goodstead.community.routes.posts import blueprint as posts_blueprint
 from goodstead.config import Config
 from goodstead.content.routes import blueprint as content_blueprint
 from goodstead.context import Services
@@ -32,7 +35,10 @@ BLUEPRINTS = [
     accounts_blueprint,
     billing_blueprint,
     coaching_blueprint,
-    community_blueprint,
+    blocks_blueprint,
+    comments_blueprint,
+    moderation_blueprint,
+    posts_blueprint,
     content_blueprint,
     media_blueprint,
     programmes_blueprint,

@@ -1,3 +1,0 @@
-from goodstead.api import Blueprint
-
-blueprint = Blueprint("community", __name__)
