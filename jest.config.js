@@ -2,6 +2,7 @@ const preset = require('@react-native/jest-preset');
 
 const TRANSFORMED_PACKAGES = [
   '[^/]*react-native[^/]*',
+  '@bugsnag',
   '@notifee',
   '@react-navigation',
   '@reduxjs',

@@ -25,15 +25,8 @@ export async function startApp(services) {
   return services;
 }
 
-/**
- * Renders the whole app with `user` signed in, or signed out if it is null, and returns its services.
- * `state` holds the persisted state of other Redux slices.
- */
-export async function renderApp({
-  user = createUser(),
-  state = {},
-  services = createTestServices(),
-} = {}) {
+/** Writes what an earlier launch by `user` would have left in storage. */
+export async function storeAppState(user, tokenStorage, state = {}) {
   const slices = {authSession: {user, dataOwnerId: user?.id ?? null}, ...state};
   const entries = Object.entries(slices).map(([name, slice]) => [
     name,
@@ -45,8 +38,20 @@ export async function renderApp({
   );
   if (user) {
     const {accessToken, refreshToken} = createAuthSession(user);
-    await services.tokenStorage.save({accessToken, refreshToken});
+    await tokenStorage.save({accessToken, refreshToken});
   }
+}
+
+/**
+ * Renders the whole app with `user` signed in, or signed out if it is null, and returns its services.
+ * `state` holds the persisted state of other Redux slices.
+ */
+export async function renderApp({
+  user = createUser(),
+  state = {},
+  services = createTestServices(),
+} = {}) {
+  await storeAppState(user, services.tokenStorage, state);
   return startApp(services);
 }
 

@@ -55,12 +55,10 @@ test('the permission error code is a denial', async () => {
 });
 
 test('another error code rejects with its message', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      errorCode: 'others',
-      errorMessage: 'Unsupported file type',
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    errorCode: 'others',
+    errorMessage: 'Unsupported file type',
+  });
 
   await expect(nativeFilePicker.pickPhoto()).rejects.toThrow(
     'Unsupported file type',
@@ -69,15 +67,13 @@ test('another error code rejects with its message', async () => {
 
 test('a picked document refers to its local copy', async () => {
   selectDocument();
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([
-      {
-        status: 'success',
-        sourceUri: CONTENT_URI,
-        localUri: 'file:///cache/sleep.mp3',
-      },
-    ]);
+  jest.mocked(keepLocalCopy).mockResolvedValue([
+    {
+      status: 'success',
+      sourceUri: CONTENT_URI,
+      localUri: 'file:///cache/sleep.mp3',
+    },
+  ]);
 
   expect(await nativeFilePicker.pickDocument('audio')).toEqual({
     outcome: 'picked',
