@@ -7,7 +7,7 @@ import type {
 const ACCEPTED_DOCUMENT_TYPES: Record<DocumentKind, string> = {
   audio: 'audio/*',
   pdf: 'application/pdf',
-  captions: '.vtt',
+  captions: '.vtt,.srt',
 };
 
 async function pickFile(accept: string): Promise<PickResult> {

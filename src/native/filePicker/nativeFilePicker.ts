@@ -20,7 +20,7 @@ const MAX_PHOTO_PIXELS = 1600;
 const DOCUMENT_TYPES: Record<DocumentKind, string> = {
   audio: types.audio,
   pdf: types.pdf,
-  // Android's document providers do not report one MIME type for WebVTT.
+  // Android's document providers report no consistent MIME type for WebVTT or SRT.
   captions: types.allFiles,
 };
 
