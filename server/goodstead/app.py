@@ -6,7 +6,9 @@ from pathlib import Path
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from goodstead.accounts.routes import blueprint as accounts_blueprint
+from goodstead.accounts.routes.account import blueprint as account_blueprint
+from goodstead.accounts.routes.auth import blueprint as auth_blueprint
+from goodstead.accounts.routes.profile import blueprint as profile_blueprint
 from goodstead.accounts.tokens import REFRESH_TOKEN_LIFETIME
 from goodstead.api import OPENAPI_SETTINGS, Api
 from goodstead.billing.routes import blueprint as billing_blueprint
@@ -32,7 +34,9 @@ MAX_JSON_BODY_BYTES = 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 BLUEPRINTS = [
-    accounts_blueprint,
+    account_blueprint,
+    auth_blueprint,
+    profile_blueprint,
     billing_blueprint,
     coaching_blueprint,
     blocks_blueprint,

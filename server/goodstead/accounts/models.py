@@ -1,8 +1,8 @@
 import enum
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 
-from sqlalchemy import CheckConstraint, ForeignKey, SmallInteger
+from sqlalchemy import CheckConstraint, DateTime, ForeignKey, SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -10,6 +10,8 @@ from goodstead.content.models import Level
 from goodstead.database import Base, CreationTime, OwnerId, UpdateTime, UuidPrimaryKey
 
 SESSION_MINUTES = (10, 20, 30, 45)
+# The time from `User.deleted_at` until the purge, during which the deletion can be cancelled.
+DELETION_GRACE_PERIOD = timedelta(days=30)
 
 
 class Role(enum.StrEnum):
@@ -95,3 +97,16 @@ class RefreshToken(Base):
     user_id: Mapped[OwnerId] = mapped_column(index=True)
     created_at: Mapped[CreationTime]
     last_used_at: Mapped[CreationTime]
+
+
+class PasswordReset(Base):
+    """A user's latest reset code, and the times of their recent wrong codes."""
+
+    __tablename__ = "password_resets"
+
+    user_id: Mapped[OwnerId] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    failure_times: Mapped[list[datetime]] = mapped_column(
+        ARRAY(DateTime(timezone=True)), default=list
+    )

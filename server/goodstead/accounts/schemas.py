@@ -10,6 +10,7 @@ from goodstead.schemas import RequestSchema, ResponseSchema, Text
 
 MIN_AGE = 18
 MAX_AGE = 110
+RESET_CODE_LENGTH = 6
 TIME_ZONES = available_timezones()
 
 
@@ -26,6 +27,11 @@ class NewPassword(Text):
         super().__init__(min_length=8, max_length=128, trim=False, **kwargs)
 
 
+class CurrentPassword(Text):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=128, trim=False, **kwargs)
+
+
 class DisplayName(Text):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_length=2, max_length=40, **kwargs)
@@ -40,11 +46,31 @@ class RegistrationSchema(RequestSchema):
 
 class CredentialsSchema(RequestSchema):
     email = EmailAddress(required=True)
-    password = Text(required=True, max_length=128, trim=False)
+    password = CurrentPassword(required=True)
+    cancel_deletion = fields.Boolean()
 
 
-class ProfileInputSchema(RequestSchema):
-    display_name = DisplayName()
+class ResetCodeRequestSchema(RequestSchema):
+    email = EmailAddress(required=True)
+
+
+class PasswordResetSchema(RequestSchema):
+    email = EmailAddress(required=True)
+    code = Text(required=True, min_length=RESET_CODE_LENGTH, max_length=RESET_CODE_LENGTH)
+    password = NewPassword(required=True)
+    cancel_deletion = fields.Boolean()
+
+
+class PasswordChangeSchema(RequestSchema):
+    current_password = CurrentPassword(required=True)
+    new_password = NewPassword(required=True)
+
+
+class AccountChangesSchema(RequestSchema):
+    display_name = DisplayName(required=True)
+
+
+class ProfileFieldsSchema(RequestSchema):
     birth_year = fields.Integer(required=True, strict=True)
     level = fields.Enum(Level, by_value=True, required=True)
     conditions = fields.List(fields.Enum(Condition, by_value=True), required=True)
@@ -59,7 +85,6 @@ class ProfileInputSchema(RequestSchema):
     )
     text_scale = fields.Enum(TextScale, by_value=True)
     time_zone = fields.String(required=True)
-    health_consent = fields.Boolean(required=True, validate=validate.Equal(True))
     medical_clearance = fields.Boolean()
 
     @validates("birth_year")
@@ -77,6 +102,16 @@ class ProfileInputSchema(RequestSchema):
     def validate_time_zone(self, time_zone: str, **_: Any) -> None:
         if time_zone not in TIME_ZONES:
             raise ValidationError("Must be an IANA time zone name, such as Europe/London.")
+
+
+class ProfileInputSchema(ProfileFieldsSchema):
+    display_name = DisplayName()
+    health_consent = fields.Boolean(required=True, validate=validate.Equal(True))
+
+
+class ProfileChangesSchema(ProfileFieldsSchema):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(partial=True, **kwargs)
 
 
 class ProfileSchema(ResponseSchema):

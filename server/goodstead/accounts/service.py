@@ -1,19 +1,23 @@
 """Registration, sign-in and token refresh."""
 
+import secrets
 import uuid
 from dataclasses import dataclass
 
-from sqlalchemy import select, update
+from sqlalchemy import or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from goodstead.accounts.authentication import Principal
-from goodstead.accounts.models import RefreshToken, Role, User
+from goodstead.accounts.models import DELETION_GRACE_PERIOD, RefreshToken, Role, User
 from goodstead.accounts.tokens import TokenPair, register_device, sign_tokens
 from goodstead.clock import get_current_time
 from goodstead.coaching.models import Thread
 from goodstead.errors import ApiError
 from goodstead.extensions import db
+
+# Checked for an unknown e-mail address, so that the response time does not reveal it.
+DUMMY_PASSWORD_HASH = generate_password_hash(secrets.token_hex())
 
 
 @dataclass(frozen=True)
@@ -69,11 +73,43 @@ def register_member(display_name: str, email: str, password: str) -> AuthSession
     return AuthSession(register_device(user), summarise_user(user))
 
 
-def sign_in(email: str, password: str) -> AuthSession:
-    user = db.session.scalar(select(User).where(User.email == email, User.deactivated_at.is_(None)))
-    if user is None or not check_password_hash(user.password_hash, password):
-        raise ApiError(401, "invalid_credentials", "email or password is incorrect")
+def lock_user_by_email(email: str) -> User | None:
+    """Return the user with `email` if they may sign in, with their row locked."""
+    return db.session.scalar(
+        select(User)
+        .where(
+            User.email == email,
+            User.deactivated_at.is_(None),
+            or_(
+                User.deleted_at.is_(None),
+                User.deleted_at > get_current_time() - DELETION_GRACE_PERIOD,
+            ),
+        )
+        .with_for_update(key_share=True)
+    )
+
+
+def start_auth_session(user: User, cancel_deletion: bool) -> AuthSession:
+    """Sign in a user whose identity has been verified."""
+    if user.deleted_at and not cancel_deletion:
+        message = "account is scheduled for deletion; set cancelDeletion to keep it"
+        raise ApiError(409, "deletion_pending", message)
+    user.deleted_at = None
     return AuthSession(register_device(user), summarise_user(user))
+
+
+def sign_in(email: str, password: str, cancel_deletion: bool) -> AuthSession:
+    user = lock_user_by_email(email)
+    is_match = check_password_hash(user.password_hash if user else DUMMY_PASSWORD_HASH, password)
+    if user is None or not is_match:
+        raise ApiError(401, "invalid_credentials", "email or password is incorrect")
+    return start_auth_session(user, cancel_deletion)
+
+
+def rename_user(user_id: uuid.UUID, display_name: str) -> UserSummary:
+    user = db.session.get_one(User, user_id)
+    user.display_name = display_name
+    return summarise_user(user)
 
 
 def refresh_auth_session(principal: Principal) -> AuthSession:

@@ -39,3 +39,11 @@ def register_device(user: User) -> TokenPair:
 
 def revoke_device(device_id: uuid.UUID) -> None:
     db.session.execute(delete(RefreshToken).where(RefreshToken.id == device_id))
+
+
+def revoke_user_devices(user_id: uuid.UUID, except_device_id: uuid.UUID | None = None) -> None:
+    db.session.execute(
+        delete(RefreshToken).where(
+            RefreshToken.user_id == user_id, RefreshToken.id != except_device_id
+        )
+    )

@@ -1,0 +1,47 @@
+"""Account deletion, and the purge that follows it."""
+
+import shutil
+import uuid
+
+from sqlalchemy import delete, select
+
+from goodstead.accounts.models import DELETION_GRACE_PERIOD, Role, User
+from goodstead.accounts.profiles import lock_user
+from goodstead.accounts.tokens import revoke_user_devices
+from goodstead.clock import get_current_time
+from goodstead.extensions import db
+from goodstead.media.models import MediaAsset
+from goodstead.media.storage import get_asset_directory
+from goodstead.realtime import get_role_room, notify_change
+from goodstead.transactions import commit_transaction
+
+
+def delete_account(user_id: uuid.UUID) -> None:
+    lock_user(user_id).deleted_at = get_current_time()
+    revoke_user_devices(user_id)
+    notify_change("inbox", get_role_room(Role.COACH))
+
+
+def purge_user(user_id: uuid.UUID) -> None:
+    """Erase the user and their photos. Foreign keys delete or anonymise their other rows."""
+    asset_keys = db.session.scalars(
+        delete(MediaAsset).where(MediaAsset.uploader_id == user_id).returning(MediaAsset.key)
+    ).all()
+    db.session.execute(delete(User).where(User.id == user_id))
+    # Files go before the commit, so that a failure leaves the user for the next run.
+    for directory in map(get_asset_directory, asset_keys):
+        if directory.exists():
+            shutil.rmtree(directory)
+
+
+def purge_due_users() -> None:
+    """Purge each user whose grace period has ended, in one transaction per user."""
+    select_next_user_id = (
+        select(User.id)
+        .where(User.deleted_at <= get_current_time() - DELETION_GRACE_PERIOD)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    while user_id := db.session.scalar(select_next_user_id):
+        purge_user(user_id)
+        commit_transaction()

@@ -1,0 +1,50 @@
+"""Limits on guessing passwords and on sending reset codes."""
+
+from flask import Response, request
+from marshmallow import EXCLUDE, ValidationError
+
+from goodstead.accounts.authentication import get_principal
+from goodstead.accounts.schemas import ResetCodeRequestSchema
+from goodstead.extensions import limiter
+
+ACCOUNT_LIMIT = "10 per 15 minutes"
+# Wider, because a household or a mobile network shares one IP address.
+IP_ADDRESS_LIMIT = "100 per 15 minutes"
+
+
+def get_email_key() -> str:
+    """Return the normalised e-mail address, so that its spellings share one counter."""
+    try:
+        body = ResetCodeRequestSchema().load(request.get_json(silent=True), unknown=EXCLUDE)
+    except ValidationError:
+        return f"invalid:{request.remote_addr}"
+    return str(body["email"])
+
+
+def is_failure(response: Response) -> bool:
+    return 400 <= response.status_code < 500 and response.status_code != 429
+
+
+limit_requests_per_email = limiter.limit(
+    ACCOUNT_LIMIT, get_email_key, error_message=f"requests for one email exceed {ACCOUNT_LIMIT}"
+)
+limit_requests_per_ip_address = limiter.limit(
+    IP_ADDRESS_LIMIT, error_message=f"requests from one IP address exceed {IP_ADDRESS_LIMIT}"
+)
+limit_failures_per_email = limiter.limit(
+    ACCOUNT_LIMIT,
+    get_email_key,
+    deduct_when=is_failure,
+    error_message=f"failures for one email exceed {ACCOUNT_LIMIT}",
+)
+limit_failures_per_ip_address = limiter.limit(
+    IP_ADDRESS_LIMIT,
+    deduct_when=is_failure,
+    error_message=f"failures from one IP address exceed {IP_ADDRESS_LIMIT}",
+)
+limit_failures_per_user = limiter.limit(
+    ACCOUNT_LIMIT,
+    lambda: str(get_principal().user_id),
+    deduct_when=is_failure,
+    error_message=f"failures for one user exceed {ACCOUNT_LIMIT}",
+)
