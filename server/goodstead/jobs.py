@@ -3,13 +3,17 @@
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 
 from goodstead.config import Config
 from goodstead.transactions import commit_transaction, run_after_commit
 
 # Periodic tasks by name, with their intervals in seconds or as crontabs.
-TASK_SCHEDULES: dict[str, Any] = {}
+TASK_SCHEDULES: dict[str, Any] = {
+    "goodstead.accounts.tasks.delete_expired_credentials": crontab(minute=40),
+    "goodstead.accounts.tasks.purge_deleted_accounts": crontab(minute=10),
+}
 
 
 def create_celery(app: Flask, config: Config) -> Celery:

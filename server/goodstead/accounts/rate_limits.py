@@ -15,7 +15,7 @@ IP_ADDRESS_LIMIT = "100 per 15 minutes"
 def get_email_key() -> str:
     """Return the normalised e-mail address, so that its spellings share one counter."""
     try:
-        body = ResetCodeRequestSchema().load(request.get_json(silent=True), unknown=EXCLUDE)
+        body = ResetCodeRequestSchema().load(request.get_json(silent=True) or {}, unknown=EXCLUDE)
     except ValidationError:
         return f"invalid:{request.remote_addr}"
     return str(body["email"])
@@ -26,14 +26,16 @@ def is_failure(response: Response) -> bool:
 
 
 limit_requests_per_email = limiter.limit(
-    ACCOUNT_LIMIT, get_email_key, error_message=f"requests for one email exceed {ACCOUNT_LIMIT}"
+    ACCOUNT_LIMIT,
+    key_func=get_email_key,
+    error_message=f"requests for one email exceed {ACCOUNT_LIMIT}",
 )
 limit_requests_per_ip_address = limiter.limit(
     IP_ADDRESS_LIMIT, error_message=f"requests from one IP address exceed {IP_ADDRESS_LIMIT}"
 )
 limit_failures_per_email = limiter.limit(
     ACCOUNT_LIMIT,
-    get_email_key,
+    key_func=get_email_key,
     deduct_when=is_failure,
     error_message=f"failures for one email exceed {ACCOUNT_LIMIT}",
 )
@@ -44,7 +46,7 @@ limit_failures_per_ip_address = limiter.limit(
 )
 limit_failures_per_user = limiter.limit(
     ACCOUNT_LIMIT,
-    lambda: str(get_principal().user_id),
+    key_func=lambda: str(get_principal().user_id),
     deduct_when=is_failure,
     error_message=f"failures for one user exceed {ACCOUNT_LIMIT}",
 )
