@@ -22,6 +22,7 @@ from goodstead.programmes.progression import is_step_up_cancelled
 from goodstead.programmes.safety import Member
 from goodstead.programmes.selection import SelectionContext, select_week
 from goodstead.programmes.weeks import get_week_start
+from goodstead.progress.fitness_checks import get_favoured_groups
 from goodstead.realtime import get_user_room, notify_change
 
 
@@ -147,6 +148,9 @@ def select_rows(week: CurrentWeek, removed_count: int) -> list[PlanRow]:
         week_start=week.week_start,
         catalogue=queries.load_catalogue(),
         history=queries.load_history(week.record.user_id, week.week_start),
+        favoured_groups=get_favoured_groups(
+            week.record.user_id, week.week_start, week.record.time_zone
+        ),
     )
     return reuse_row_ids(select_week(context, week.rows, removed_count), week.rows)
 
