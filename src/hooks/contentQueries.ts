@@ -25,6 +25,13 @@ function selectItems(catalogue: Catalogue): ContentItem[] {
   return catalogue.items;
 }
 
+/** Undefined until the catalogue has loaded, and after the item has left it. */
+export function useCatalogueItem(
+  contentId: string | null,
+): ContentItem | undefined {
+  return useCatalogueQuery().data?.find(item => item.id === contentId);
+}
+
 /** The item with its text and a signed media URL. The URL expires, so nothing is kept. */
 export function useContentDetailQuery(contentId: string) {
   return useQuery({

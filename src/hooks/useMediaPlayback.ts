@@ -9,6 +9,8 @@ import {useSavedTimeline} from './useSavedTimeline';
 /** AVPlayer can wait for ever on an expired or unreachable segment without reporting an error. */
 const STALL_TIMEOUT_MS = 30_000;
 const MAX_AUTOMATIC_RELOADS = 2;
+/** Play restarts an item that is paused this close to its end. */
+const END_MARGIN_SEC = 1;
 
 type PlayerState = 'loading' | 'ready' | 'buffering' | 'failed';
 export type PlaybackStatus = PlayerState | 'offline' | 'locked' | 'unavailable';
@@ -94,6 +96,13 @@ export function useMediaPlayback(
     }
   }
 
+  function togglePaused(): void {
+    if (isPaused && durationSec - timeline.positionSec < END_MARGIN_SEC) {
+      seekTo(0);
+    }
+    setIsPaused(!isPaused);
+  }
+
   const videoProps =
     source &&
     ({
@@ -128,6 +137,11 @@ export function useMediaPlayback(
         }
       },
       onAudioBecomingNoisy: () => setIsPaused(true),
+      onAudioFocusChanged({hasAudioFocus}) {
+        if (!hasAudioFocus) {
+          setIsPaused(true);
+        }
+      },
       onEnd() {
         setIsPaused(true);
         onEnd?.();
@@ -141,6 +155,7 @@ export function useMediaPlayback(
     durationSec: durationSec || (detail?.durationSec ?? 0),
     isPaused,
     setIsPaused,
+    togglePaused,
     seekTo,
     seekBy: (offsetSec: number) => seekTo(timeline.positionSec + offsetSec),
     reload,

@@ -1,10 +1,14 @@
 import type {OutboxOperation} from './OutboxOperation';
+import {
+  reportUnwellOperation,
+  saveSessionLogOperation,
+} from './sessionLogOperations';
 
 /** Every write that works offline. The keys are persisted, so renaming one needs a migration. */
-export const outboxOperations = {} satisfies Record<
-  string,
-  OutboxOperation<never>
->;
+export const outboxOperations = {
+  reportUnwell: reportUnwellOperation,
+  saveSessionLog: saveSessionLogOperation,
+} satisfies Record<string, OutboxOperation<never>>;
 
 export type OutboxOperationName = keyof typeof outboxOperations;
 

@@ -1,0 +1,117 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import type {SessionLogInput} from '../../api/sessionLogs';
+import {Button} from '../../components/Button';
+import {Footer} from '../../components/Footer';
+import {Screen} from '../../components/Screen';
+import {UnsavedChangesDialog} from '../../components/UnsavedChangesDialog';
+import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useOutbox} from '../../hooks/useOutbox';
+import type {RootScreenProps} from '../../navigation/types';
+import {showToast} from '../../utils/toast';
+import {EffortScale} from './components/EffortScale';
+import {PainAreaPicker} from './components/PainAreaPicker';
+import {PainNotice} from './components/PainNotice';
+import {PainScale} from './components/PainScale';
+import {RatingHeader} from './components/RatingHeader';
+import {WellDoneMessage} from './components/WellDoneMessage';
+
+const MIN_PAIN_WITH_AREA = 4;
+const MIN_FLAGGED_PAIN = 7;
+/** How much of the pain scale stays in view when the screen scrolls to the questions below it. */
+const SCROLL_MARGIN = 140;
+
+type Rating = Pick<SessionLogInput, 'effort' | 'pain' | 'painArea'>;
+
+export function SessionRatingScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SessionRating'>) {
+  const {log} = route.params;
+  const {t} = useTranslation('player', {keyPrefix: 'rating'});
+  const isOnline = useIsOnline();
+  const sessionLogs = useOutbox('saveSessionLog');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentContainerStyle = useContentContainerStyle({hasFooter: true});
+  const [{effort, pain, painArea}, setRating] = useState<Rating>({});
+  const [isSaved, setIsSaved] = useState(false);
+
+  const hasAnswer = effort !== undefined || pain !== undefined;
+  const asksForArea = (pain ?? 0) >= MIN_PAIN_WITH_AREA;
+  const raisesFlag = (pain ?? 0) >= MIN_FLAGGED_PAIN;
+
+  function updateRating(changes: Rating): void {
+    setRating(rating => ({...rating, ...changes}));
+  }
+
+  function saveRating(): void {
+    sessionLogs.enqueue({
+      ...log,
+      effort,
+      pain,
+      painArea: asksForArea ? painArea : undefined,
+    });
+    const flagMessage = t(isOnline ? 'savedWithFlag' : 'savedWithFlagOffline');
+    showToast(raisesFlag ? flagMessage : t('saved'));
+    setIsSaved(true);
+  }
+
+  // Leaving waits for the render in which UnsavedChangesDialog stops blocking it.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.popToTop();
+    }
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={contentContainerStyle}>
+        <RatingHeader log={log} onClose={navigation.popToTop} />
+        {!log.stoppedEarly && (
+          <EffortScale
+            effort={effort}
+            onChange={value => updateRating({effort: value})}
+          />
+        )}
+        <PainScale
+          title={t(log.stoppedEarly ? 'pain.stoppedTitle' : 'pain.title')}
+          pain={pain}
+          onChange={value => updateRating({pain: value})}
+        />
+        {asksForArea && (
+          <View
+            className="gap-3"
+            onLayout={({nativeEvent: {layout}}) =>
+              scrollViewRef.current?.scrollTo({y: layout.y - SCROLL_MARGIN})
+            }>
+            {raisesFlag && <PainNotice />}
+            <PainAreaPicker
+              painArea={painArea}
+              onChange={value => updateRating({painArea: value})}
+            />
+          </View>
+        )}
+        {!asksForArea && !log.stoppedEarly && <WellDoneMessage />}
+      </ScrollView>
+      <Footer>
+        {hasAnswer ? (
+          <Button
+            label={t(raisesFlag ? 'saveAndTellCoach' : 'save')}
+            onPress={saveRating}
+          />
+        ) : (
+          <Button
+            variant="soft"
+            label={t('skip')}
+            onPress={navigation.popToTop}
+          />
+        )}
+      </Footer>
+      <UnsavedChangesDialog hasUnsavedChanges={hasAnswer && !isSaved} />
+    </Screen>
+  );
+}

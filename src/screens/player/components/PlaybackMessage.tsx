@@ -1,0 +1,53 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
+import {NoticeBanner} from '../../../components/NoticeBanner';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import type {MediaPlayback} from '../../../hooks/useMediaPlayback';
+import {useAppSelector} from '../../../store/store';
+import {Captions} from './Captions';
+
+interface PlaybackMessageProps {
+  playback: MediaPlayback;
+  isOverlay?: boolean;
+}
+
+/** Why the video is not playing, or else its captions. */
+export function PlaybackMessage({
+  playback: {status, detail, timeline, reload},
+  isOverlay = false,
+}: PlaybackMessageProps) {
+  const {t} = useTranslation(['player', 'common']);
+  const areCaptionsOn = useAppSelector(state => state.programme.areCaptionsOn);
+  const hasProblem =
+    status === 'offline' || status === 'failed' || status === 'unavailable';
+  useAnnouncement(hasProblem ? t(`status.${status}.lead`) : null);
+
+  if (hasProblem) {
+    return (
+      <View className="px-4 pt-3">
+        <NoticeBanner
+          tone={status === 'offline' ? 'offline' : 'warning'}
+          lead={t(`status.${status}.lead`)}
+          message={t(`status.${status}.message`)}>
+          {status === 'failed' && (
+            <Button
+              isSmall
+              label={t('common:actions.retry')}
+              icon={RefreshCw}
+              onPress={reload}
+            />
+          )}
+        </NoticeBanner>
+      </View>
+    );
+  }
+  return areCaptionsOn && detail?.captions ? (
+    <Captions
+      webVtt={detail.captions}
+      timeline={timeline}
+      isOverlay={isOverlay}
+    />
+  ) : null;
+}

@@ -1,0 +1,50 @@
+import type {PropsWithChildren} from 'react';
+import {ScrollView, View} from 'react-native';
+import {AdaptiveRow} from '../../../components/AdaptiveRow';
+import {SeekBar} from '../../../components/SeekBar';
+import {TransportControls} from '../../../components/TransportControls';
+import {useBottomInset} from '../../../hooks/useBottomInset';
+import {useTheme} from '../../../themes/useTheme';
+import type {ExerciseSession} from '../hooks/useExerciseSession';
+import {MarkDoneButton} from './MarkDoneButton';
+import {PlaybackMessage} from './PlaybackMessage';
+import {UnwellButton} from './UnwellButton';
+
+/** The controls below the picture, which never hide. `children` are the option tiles. */
+export function PortraitControls({
+  session,
+  children,
+}: PropsWithChildren<{session: ExerciseSession}>) {
+  const {playback} = session;
+  const {isLargeText} = useTheme();
+  const bottomInset = useBottomInset();
+  return (
+    <>
+      <ScrollView contentContainerStyle={{flexGrow: 1}}>
+        <PlaybackMessage playback={playback} />
+        <View className="grow justify-evenly gap-2.5 px-4 pb-2">
+          <SeekBar
+            timeline={playback.timeline}
+            durationSec={playback.durationSec}
+            onSeek={playback.seekTo}
+          />
+          <TransportControls
+            isPaused={playback.isPaused}
+            onTogglePaused={playback.togglePaused}
+            onSeekBy={playback.seekBy}
+          />
+          {children}
+          {isLargeText && <MarkDoneButton session={session} />}
+        </View>
+      </ScrollView>
+      <View
+        className="px-4 pt-2"
+        style={{paddingBottom: Math.max(bottomInset, 12)}}>
+        <AdaptiveRow>
+          <UnwellButton onPress={session.reportUnwell} />
+          {!isLargeText && <MarkDoneButton session={session} />}
+        </AdaptiveRow>
+      </View>
+    </>
+  );
+}

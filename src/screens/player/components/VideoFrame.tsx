@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import Video from 'react-native-video';
+import type {ContentItem} from '../../../api/content';
+import {ContentImage} from '../../../components/ContentImage';
+import type {MediaPlayback} from '../../../hooks/useMediaPlayback';
+import {useTheme} from '../../../themes/useTheme';
+
+interface VideoFrameProps {
+  content: ContentItem | undefined;
+  playback: MediaPlayback;
+  speed: number;
+  isFullScreen: boolean;
+}
+
+export function VideoFrame({
+  content,
+  playback: {status, videoProps},
+  speed,
+  isFullScreen,
+}: VideoFrameProps) {
+  const {t} = useTranslation('player');
+  const {colors} = useTheme();
+  const hasPicture = status === 'ready' || status === 'buffering';
+  return (
+    <View
+      className={isFullScreen ? 'absolute inset-0' : 'max-h-[40%] w-full'}
+      style={!isFullScreen && {aspectRatio: 16 / 9}}>
+      {videoProps && (
+        <Video
+          {...videoProps}
+          rate={speed}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!hasPicture && (
+        <View className="absolute inset-0 bg-surface-muted">
+          {content && (
+            <ContentImage item={content} className="flex-1 opacity-40" />
+          )}
+        </View>
+      )}
+      {(status === 'loading' || status === 'buffering') && (
+        <View className="absolute inset-0 items-center justify-center">
+          <View className="rounded-full bg-background p-4">
+            <ActivityIndicator
+              aria-label={t('status.loading')}
+              size="large"
+              color={colors.primary}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
