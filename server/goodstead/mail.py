@@ -1,12 +1,17 @@
 """The outgoing e-mail interface and its SMTP implementation."""
 
 import os
+import smtplib
+import ssl
 from dataclasses import dataclass
 from typing import Any, Protocol
 
-from flask_mail import Mail, Message
+from flask import current_app
+from flask_mail import Connection, Mail, Message
 
 from goodstead.config import get_required_variable
+
+SMTP_TIMEOUT_SECONDS = 20
 
 
 @dataclass(frozen=True)
@@ -21,19 +26,27 @@ class Mailer(Protocol):
         """Deliver `email`, or raise `OSError`."""
 
 
+class SmtpConnection(Connection):
+    """Flask-Mail's connection, with the timeout and the certificate check that it lacks."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        host = smtplib.SMTP(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
+
+
 class SmtpMailer:
     def __init__(self, flask_mail_settings: dict[str, Any]) -> None:
-        self._mail = Mail().init_mail(flask_mail_settings)
+        self._mail: Any = Mail().init_mail(flask_mail_settings)
 
     def send(self, email: Email) -> None:
-        self._mail.send(
-            Message(
-                email.subject,
-                sender=self._mail.default_sender,
-                recipients=[email.recipient],
-                body=email.body,
-            )
-        )
+        # Flask-Mail's Message reads its settings from the application.
+        current_app.extensions["mail"] = self._mail
+        with SmtpConnection(self._mail) as connection:
+            connection.send(Message(email.subject, recipients=[email.recipient], body=email.body))
 
 
 def load_smtp_settings() -> dict[str, Any]:

@@ -1,4 +1,4 @@
-"""Keyset pagination, newest first, over a time column and an id column."""
+"""Keyset pagination over a time column and an id column."""
 
 import uuid
 from collections.abc import Sequence
@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any, Generic, NamedTuple, TypeVar
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Select, asc, desc, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from goodstead.extensions import db
@@ -47,11 +47,15 @@ def fetch_page(
     id_column: InstrumentedAttribute[Any],
     cursor: Cursor | None,
     limit: int,
+    *,
+    oldest_first: bool = False,
 ) -> Page[Any]:
     """Return the rows after `cursor`. `statement` must select `time_column` and `id_column`."""
     if cursor:
-        statement = statement.where(tuple_(time_column, id_column) < tuple(cursor))
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(limit + 1)
+        key = tuple_(time_column, id_column)
+        statement = statement.where(key > tuple(cursor) if oldest_first else key < tuple(cursor))
+    direction = asc if oldest_first else desc
+    statement = statement.order_by(direction(time_column), direction(id_column)).limit(limit + 1)
     rows = db.session.execute(statement).all()
     if len(rows) <= limit:
         return Page(rows, None)

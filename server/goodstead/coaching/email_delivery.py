@@ -73,7 +73,7 @@ def send_pending_emails() -> None:
         delivery, recipient = row
         try:
             get_services().mailer.send(compose_email(delivery.kind, recipient))
-        except OSError as error:
+        except Exception as error:
             # The error's text can hold the recipient's address.
             logger.error("e-mail delivery %s failed with %s", delivery.id, type(error).__name__)
             postpone_delivery(delivery)

@@ -1,6 +1,9 @@
 """The sockets connect to another process, so every event here passes through Redis."""
 
+from queue import Queue
+
 import pytest
+import socketio
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from goodstead.accounts.authentication import authenticate_token
@@ -9,13 +12,27 @@ from goodstead.accounts.tokens import register_device, revoke_device
 from goodstead.extensions import db
 from goodstead.realtime import disconnect_devices, get_role_room, get_user_room, notify_change
 from goodstead.transactions import commit_transaction
+from tests.coaching.factories import post_message
 from tests.factories import create_member
-from tests.sockets import EVENT_TIMEOUT_SECONDS, SocketClient, run_socket_server
+from tests.processes import TIMEOUT_SECONDS, run_api_server
+
+
+class SocketClient(socketio.Client):
+    """Records the topic of each `changed` event, and "disconnect"."""
+
+    def __init__(self):
+        super().__init__(reconnection=False, request_timeout=TIMEOUT_SECONDS, handle_sigint=False)
+        self.events = Queue()
+        self.on("changed", self.events.put)
+        self.on("disconnect", lambda _reason: self.events.put("disconnect"))
+
+    def wait_for_event(self):
+        return self.events.get(timeout=TIMEOUT_SECONDS)
 
 
 @pytest.fixture(scope="module")
 def server_url(migrated_app, config):
-    with run_socket_server(config) as url:
+    with run_api_server(config) as url:
         yield url
 
 
@@ -27,7 +44,7 @@ def connect_socket(app, server_url):
         client = SocketClient()
         clients.append(client)
         client.connect(
-            server_url, auth=auth, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
+            server_url, auth=auth, transports=["websocket"], wait_timeout=TIMEOUT_SECONDS
         )
         return client
 
@@ -99,3 +116,26 @@ def test_disconnect_devices_closes_only_the_given_device(member, connect_socket)
 
     assert revoked_socket.wait_for_event() == "disconnect"
     assert other_socket.wait_for_event() == "programme"
+
+
+def test_message_reaches_its_member_and_the_coaches(member, coach, connect_socket):
+    sockets = [connect_socket(create_auth(user)) for user in [member, coach]]
+
+    post_message(member, member)
+
+    assert [socket.wait_for_event() for socket in sockets] == ["chat", "chat"]
+
+
+@pytest.mark.parametrize("user_fixture", ["member", "editor"])
+def test_message_reaches_no_other_member_or_editor(request, user_fixture, coach, connect_socket):
+    user = request.getfixturevalue(user_fixture)
+    socket = connect_socket(create_auth(user))
+
+    post_message(coach, create_member())
+    send_change("profile", get_user_room(user.id))
+
+    assert socket.wait_for_event() == "profile"
+
+
+def test_server_handles_no_client_event(app):
+    assert list(app.extensions["socketio"].server.handlers["/"]) == ["connect"]
