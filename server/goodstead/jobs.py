@@ -13,6 +13,9 @@ from goodstead.transactions import commit_transaction, run_after_commit
 TASK_SCHEDULES: dict[str, Any] = {
     "goodstead.accounts.tasks.delete_expired_credentials": crontab(minute=40),
     "goodstead.accounts.tasks.purge_deleted_accounts": crontab(minute=10),
+    "goodstead.coaching.tasks.send_flag_emails": 10,
+    "goodstead.coaching.tasks.send_inactivity_emails": crontab(minute=25),
+    "goodstead.coaching.tasks.send_unread_reply_emails": 60,
 }
 
 
@@ -32,6 +35,7 @@ def create_celery(app: Flask, config: Config) -> Celery:
             "max_retries": 0,
             "socket_connect_timeout": 1,
         },
+        imports=sorted({name.rpartition(".")[0] for name in TASK_SCHEDULES}),
         task_publish_retry=False,
         task_ignore_result=True,
         broker_connection_max_retries=None,

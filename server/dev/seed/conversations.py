@@ -9,10 +9,10 @@ from goodstead.clock import get_current_time
 from goodstead.coaching.models import Message, Thread
 from goodstead.content.models import ContentItem, DisciplineId, Level
 from goodstead.extensions import db
-from goodstead.programmes.models import PainFlag, PainFlagKind, SessionLog
+from goodstead.programmes.models import FollowUpAnswer, PainFlag, PainFlagKind, SessionLog
 
 # By member: each message's sender, its age in hours and its text, oldest first.
-CONVERSATIONS = {
+CONVERSATIONS: dict[str, list[tuple[str, float, str]]] = {
     "Margaret Ellis": [
         ("Priya Shah", 1490, "Welcome, Margaret. Tom and I are here every day, so ask us anything at all."),
         ("Margaret Ellis", 1488, "Thank you! I haven’t exercised since my knee started playing up, so I’m a little nervous."),
@@ -109,7 +109,7 @@ def add_pain_flag(
         **rating, kind=PainFlagKind.PAIN, session_log_id=log.id, created_at=time, opened_at=time
     )
     if resolution_note:
-        flag.follow_up_answer = "better"
+        flag.follow_up_answer = FollowUpAnswer.BETTER
         flag.follow_up_answered_at = flag.resolved_at = time + timedelta(hours=23)
         flag.resolved_by_id = get_user("Tom Hughes").id
         flag.resolution_note = resolution_note

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, literal, select, tuple_
 from sqlalchemy.orm import aliased
 
 from goodstead.accounts.models import Profile, User
@@ -71,9 +71,8 @@ def search_members(search: str, cursor: uuid.UUID | None, limit: int) -> Page[An
     if cursor:
         last_user = aliased(User)
         last_name = select(func.lower(last_user.display_name)).where(last_user.id == cursor)
-        statement = statement.where(
-            tuple_(func.lower(User.display_name), User.id) > (last_name.scalar_subquery(), cursor)
-        )
+        last_key = tuple_(last_name.scalar_subquery(), literal(cursor))
+        statement = statement.where(tuple_(func.lower(User.display_name), User.id) > last_key)
     rows = db.session.execute(statement.limit(limit + 1)).all()
     return Page(rows[:limit], str(rows[limit - 1].id) if len(rows) > limit else None)
 

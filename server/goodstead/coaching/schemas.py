@@ -1,9 +1,9 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
 from goodstead.accounts.schemas import ProfileSchema
 from goodstead.content.models import Level
 from goodstead.pagination import PageQuerySchema
-from goodstead.programmes.models import PainFlagKind
+from goodstead.programmes.models import FollowUpAnswer, PainArea, PainFlagKind
 from goodstead.schemas import RequestSchema, ResponseSchema, Text
 
 
@@ -63,11 +63,11 @@ class MemberFlagSchema(ResponseSchema):
     member_name = fields.String()
     kind = fields.Enum(PainFlagKind, by_value=True)
     pain = fields.Integer(allow_none=True)
-    pain_area = fields.String(allow_none=True)
+    pain_area = fields.Enum(PainArea, by_value=True, allow_none=True)
     content_title = fields.String(allow_none=True)
     created_at = fields.AwareDateTime()
     opened_at = fields.AwareDateTime()
-    follow_up_answer = fields.String(allow_none=True)
+    follow_up_answer = fields.Enum(FollowUpAnswer, by_value=True, allow_none=True)
     resolved_at = fields.AwareDateTime(allow_none=True)
     resolved_by_name = fields.String(allow_none=True)
     resolution_note = fields.String(allow_none=True)
