@@ -7,6 +7,7 @@ import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {i18n} from './i18n/i18n';
 import {type AppServices, ServicesContext} from './native/services';
+import {restoreCatalogue} from './query/catalogueStorage';
 import {subscribeToDeviceState} from './query/deviceState';
 import {persistOptions} from './query/queryClient';
 import {createRuntime, type Runtime} from './runtime';
@@ -33,6 +34,12 @@ export function AppProviders({
   const {queryClient, store, persistor} = runtime;
   useEffect(subscribeToDeviceState, []);
 
+  async function completeRestore(): Promise<void> {
+    await restoreCatalogue(queryClient, services.fileStorage);
+    // Not awaited: screens open from the cache while it is refreshed.
+    queryClient.invalidateQueries();
+  }
+
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
@@ -40,7 +47,7 @@ export function AppProviders({
           <PersistQueryClientProvider
             client={queryClient}
             persistOptions={persistOptions}
-            onSuccess={() => queryClient.invalidateQueries()}>
+            onSuccess={completeRestore}>
             <SafeAreaProvider>
               <PersistGate persistor={persistor}>
                 <ThemeScope>

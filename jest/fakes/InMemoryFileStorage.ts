@@ -26,6 +26,14 @@ export class InMemoryFileStorage implements FileStorage {
     this.files.set(path, text);
   }
 
+  async readText(path: string) {
+    const text = this.files.get(path);
+    if (text === undefined) {
+      throw new Error(`No file is stored at path ${path}`);
+    }
+    return text;
+  }
+
   async exists(path: string) {
     return this.files.has(path);
   }

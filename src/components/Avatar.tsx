@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {accentFills} from '../themes/colors';
+import {getAccentFill} from '../themes/colors';
 import {Text} from './Text';
 
 const textVariants = {
@@ -23,20 +23,12 @@ function getInitials(name: string): string {
     .toUpperCase();
 }
 
-function getFill(name: string): string {
-  const checksum = Array.from(name).reduce(
-    (sum, character) => sum + character.charCodeAt(0),
-    0,
-  );
-  return accentFills[checksum % accentFills.length];
-}
-
 export function Avatar({name, size = 44, hasRing = false}: AvatarProps) {
   return (
     <View
       aria-hidden
       className={`items-center justify-center rounded-full border-surface ${hasRing ? 'border-2' : ''}`}
-      style={{width: size, height: size, backgroundColor: getFill(name)}}>
+      style={{width: size, height: size, backgroundColor: getAccentFill(name)}}>
       <Text
         variant={textVariants[size]}
         weight="semibold"

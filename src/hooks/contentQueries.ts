@@ -5,19 +5,29 @@ import {
   fetchCatalogue,
   fetchContentDetail,
 } from '../api/content';
+import {useServices} from '../native/services';
+import {CATALOGUE_QUERY_KEY, saveCatalogue} from '../query/catalogueStorage';
 
 export const contentKeys = {
-  catalogue: ['catalogue'],
+  catalogue: CATALOGUE_QUERY_KEY,
   detail: (contentId: string) => ['contentDetail', contentId],
 } as const;
 
 export function useCatalogueQuery() {
+  const {crashReporter, fileStorage} = useServices();
   return useQuery({
     queryKey: contentKeys.catalogue,
-    queryFn: ({client, queryKey}) =>
-      fetchCatalogue(client.getQueryData<Catalogue>(queryKey)),
+    async queryFn({client, queryKey}) {
+      const cachedCatalogue = client.getQueryData<Catalogue>(queryKey);
+      const catalogue = await fetchCatalogue(cachedCatalogue);
+      if (catalogue !== cachedCatalogue) {
+        saveCatalogue(catalogue, fileStorage).catch(error =>
+          crashReporter.reportError(error),
+        );
+      }
+      return catalogue;
+    },
     select: selectItems,
-    meta: {persist: true},
   });
 }
 

@@ -31,12 +31,13 @@ export function useOpenContent() {
   }
 
   function openContent(item: ContentItem): void {
-    if (!isLocked(item)) {
-      openUnlockedContent(item);
-    } else if (isOnline) {
+    // Audio that waited for a connection would start by itself, perhaps much later.
+    if (!isOnline && (isLocked(item) || item.kind === 'audio')) {
+      showToast(t(`offline.${item.kind}`), 'error');
+    } else if (isLocked(item)) {
       navigation.navigate('Paywall', {contentId: item.id});
     } else {
-      showToast(t(`offline.${item.kind}`), 'error');
+      openUnlockedContent(item);
     }
   }
 

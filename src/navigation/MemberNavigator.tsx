@@ -4,6 +4,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePlay from 'lucide-react-native/icons/square-play';
 import Users from 'lucide-react-native/icons/users';
+import {AudioProvider} from '../screens/audio/AudioProvider';
+import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
 import {ChatScreen} from '../screens/chat/ChatScreen';
 import {CommunityScreen} from '../screens/community/CommunityScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
@@ -34,7 +36,9 @@ function MemberTabs() {
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}
-      tabBar={props => <FloatingTabBar {...props} icons={icons} />}>
+      tabBar={props => (
+        <FloatingTabBar {...props} icons={icons} accessory={<MiniPlayer />} />
+      )}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Programme" component={ProgrammeScreen} />
       <Tab.Screen name="Library" component={LibraryNavigator} />
@@ -47,16 +51,18 @@ function MemberTabs() {
 
 export function MemberNavigator() {
   return (
-    <Stack.Navigator screenOptions={stackScreenOptions}>
-      <Stack.Screen name="Tabs" component={MemberTabs} />
-      {billingScreens}
-      {communityScreens}
-      {contentScreens}
-      {notificationScreens}
-      {playerScreens}
-      {programmeScreens}
-      {progressScreens}
-      {settingsScreens}
-    </Stack.Navigator>
+    <AudioProvider>
+      <Stack.Navigator screenOptions={stackScreenOptions}>
+        <Stack.Screen name="Tabs" component={MemberTabs} />
+        {billingScreens}
+        {communityScreens}
+        {contentScreens}
+        {notificationScreens}
+        {playerScreens}
+        {programmeScreens}
+        {progressScreens}
+        {settingsScreens}
+      </Stack.Navigator>
+    </AudioProvider>
   );
 }

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {QueryClient} from '@tanstack/react-query';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
+import {hasErrorCode} from '../api/errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,7 +16,16 @@ declare module '@tanstack/react-query' {
 }
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  /** A refusal of premium content shows that the cached entitlement is out of date. */
+  function handleError(error: Error): void {
+    if (hasErrorCode(error, 'entitlement_required')) {
+      queryClient.invalidateQueries({queryKey: ['entitlement']});
+    }
+  }
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({onError: handleError}),
+    mutationCache: new MutationCache({onError: handleError}),
     defaultOptions: {
       queries: {
         gcTime: Infinity,
@@ -29,6 +39,7 @@ export function createQueryClient(): QueryClient {
       mutations: {networkMode: 'always', gcTime: 0},
     },
   });
+  return queryClient;
 }
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {

@@ -179,6 +179,15 @@ export const accentFills = [
   '#E9DEFF',
 ];
 
+/** The same `name` always gets the same fill. */
+export function getAccentFill(name: string): string {
+  const checksum = Array.from(name).reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return accentFills[checksum % accentFills.length];
+}
+
 export const scrimColor = '#14213D80';
 
 export const shadows = {

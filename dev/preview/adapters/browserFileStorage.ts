@@ -22,6 +22,14 @@ function findStoredResponse(path: string): Promise<Response | undefined> {
   return caches.match(getCacheKey(path), {cacheName: CACHE_NAME});
 }
 
+async function readStoredBlob(path: string): Promise<Blob> {
+  const response = await findStoredResponse(path);
+  if (!response) {
+    throw new Error(`No file is stored at path ${path}`);
+  }
+  return response.blob();
+}
+
 /** Keeps files in Cache Storage, which survives a reload and is readable offline. */
 export const browserFileStorage: FileStorage = {
   async download(
@@ -49,16 +57,16 @@ export const browserFileStorage: FileStorage = {
     return storeBlob(path, new Blob([text]));
   },
 
+  async readText(path: string): Promise<string> {
+    return (await readStoredBlob(path)).text();
+  },
+
   async exists(path: string): Promise<boolean> {
     return (await findStoredResponse(path)) !== undefined;
   },
 
   async getUri(path: string): Promise<string> {
-    const response = await findStoredResponse(path);
-    if (!response) {
-      throw new Error(`No file is stored at path ${path}`);
-    }
-    return URL.createObjectURL(await response.blob());
+    return URL.createObjectURL(await readStoredBlob(path));
   },
 
   async remove(path: string): Promise<void> {

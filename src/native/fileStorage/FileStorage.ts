@@ -23,6 +23,8 @@ export interface FileStorage {
   download(url: string, path: string, options?: DownloadOptions): Promise<void>;
   copyFile(source: LocalFile, path: string): Promise<void>;
   writeText(path: string, text: string): Promise<void>;
+  /** Rejects if no file is stored at `path`. */
+  readText(path: string): Promise<string>;
   exists(path: string): Promise<boolean>;
   /** Returns a URI for display, sharing or upload. Persist `path`, never the URI. */
   getUri(path: string): Promise<string>;

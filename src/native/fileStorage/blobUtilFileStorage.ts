@@ -81,6 +81,10 @@ export const blobUtilFileStorage: FileStorage = {
     await fs.writeFile(resolvePath(path), text, 'utf8');
   },
 
+  readText(path: string): Promise<string> {
+    return fs.readFile(resolvePath(path), 'utf8');
+  },
+
   exists(path: string): Promise<boolean> {
     return fs.exists(resolvePath(path));
   },
