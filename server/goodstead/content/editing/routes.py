@@ -1,0 +1,37 @@
+import uuid
+from typing import Any
+
+from goodstead.accounts.authentication import require_role
+from goodstead.accounts.models import Role
+from goodstead.api import Blueprint
+from goodstead.content.editing import service
+from goodstead.content.editing.schemas import (
+    ContentInputSchema,
+    EditorContentListSchema,
+    EditorContentSchema,
+)
+
+blueprint = Blueprint("editing", __name__, url_prefix="/editor/content")
+
+
+@blueprint.get("")
+@require_role(Role.EDITOR)
+@blueprint.response(200, EditorContentListSchema)
+def list_items() -> dict[str, Any]:
+    return {"items": service.list_items()}
+
+
+@blueprint.get("/<uuid:content_id>")
+@require_role(Role.EDITOR)
+@blueprint.response(200, EditorContentSchema)
+def get_item(content_id: uuid.UUID) -> dict[str, Any]:
+    return service.get_item(content_id)
+
+
+@blueprint.put("/<uuid:content_id>")
+@require_role(Role.EDITOR)
+@blueprint.arguments(ContentInputSchema)
+@blueprint.response(200, EditorContentSchema)
+def save_item(content_id: uuid.UUID, **values: Any) -> dict[str, Any]:
+    service.save_item(content_id, values)
+    return service.get_item(content_id)
