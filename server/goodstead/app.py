@@ -18,6 +18,8 @@ from goodstead.community.routes.comments import blueprint as comments_blueprint
 from goodstead.community.routes.moderation import blueprint as moderation_blueprint
 from goodstead.community.routes.posts import blueprint as posts_blueprint
 from goodstead.config import Config
+from goodstead.content.commands import content_commands
+from goodstead.content.editing.routes import blueprint as editing_blueprint
 from goodstead.content.routes import blueprint as content_blueprint
 from goodstead.context import Services
 from goodstead.errors import ApiError, render_api_error
@@ -44,6 +46,7 @@ BLUEPRINTS = [
     moderation_blueprint,
     posts_blueprint,
     content_blueprint,
+    editing_blueprint,
     media_blueprint,
     programmes_blueprint,
     progress_blueprint,
@@ -82,6 +85,7 @@ def create_app(config: Config, services: Services) -> Flask:
     api = Api(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
+    app.cli.add_command(content_commands)
     app.register_error_handler(ApiError, render_api_error)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.proxy_count, x_proto=0)  # type: ignore[method-assign]

@@ -11,6 +11,8 @@ from goodstead.transactions import commit_transaction, run_after_commit
 
 # Periodic tasks by name, with their intervals in seconds or as crontabs.
 TASK_SCHEDULES: dict[str, Any] = {
+    "media.delete_unused_media": 3600,
+    "media.process_next_asset": 30,
     "goodstead.accounts.tasks.delete_expired_credentials": crontab(minute=40),
     "goodstead.accounts.tasks.purge_deleted_accounts": crontab(minute=10),
     "goodstead.coaching.tasks.send_flag_emails": 10,

@@ -62,6 +62,7 @@ def build_captions(cue: str, duration_sec: int) -> str:
 def add_video_asset(discipline_id: str, duration_sec: int) -> uuid.UUID:
     clip_directory = SAMPLES_DIRECTORY / "clips" / discipline_id
     source_paths = {name: clip_directory / name for name in (INIT_FILE_NAME, SEGMENT_FILE_NAME)}
+    source_paths[POSTER_FILE_NAME] = SAMPLES_DIRECTORY / "posters" / f"{discipline_id}-1.webp"
     asset = add_asset(MediaKind.VIDEO, source_paths)
     asset.duration_sec = duration_sec
     playlist_path = get_asset_directory(asset.key) / ENTRY_FILE_NAMES[MediaKind.VIDEO]

@@ -13,15 +13,16 @@ from goodstead.content.schemas import CatalogueSchema
 from goodstead.extensions import db
 
 SELECT_VERSION = select(
-    func.max(ContentItem.updated_at),
+    # The latest time alone would miss an edit that commits after a later one.
+    func.sum(func.extract("epoch", ContentItem.updated_at)),
     func.count().filter(ContentItem.is_visible_at(bindparam("now"))),
 )
 
 
 def get_catalogue_version() -> str:
     """Return a value that changes when an item is edited, or a scheduled item becomes visible."""
-    updated_at, item_count = db.session.execute(SELECT_VERSION, {"now": get_current_time()}).one()
-    return f"{updated_at.timestamp() if updated_at else 0}-{item_count}"
+    checksum, item_count = db.session.execute(SELECT_VERSION, {"now": get_current_time()}).one()
+    return f"{checksum}-{item_count}"
 
 
 @lru_cache(maxsize=1)

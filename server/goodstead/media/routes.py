@@ -7,10 +7,17 @@ from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
 from goodstead.extensions import limiter
 from goodstead.media import service
+from goodstead.media.captions import read_captions
 from goodstead.media.delivery import send_asset_file
 from goodstead.media.models import MediaAsset, MediaKind
-from goodstead.media.schemas import FILE_REQUEST_BODY, MediaAssetSchema, UploadQuerySchema
+from goodstead.media.schemas import (
+    FILE_REQUEST_BODY,
+    CaptionsSchema,
+    MediaAssetSchema,
+    UploadQuerySchema,
+)
 from goodstead.media.storage import POSTER_FILE_NAME
+from goodstead.media.uploads import receive_file
 from goodstead.media.urls import verify_media_token
 
 blueprint = Blueprint("media", __name__)
@@ -24,6 +31,14 @@ blueprint = Blueprint("media", __name__)
 @blueprint.response(201, MediaAssetSchema)
 def upload_media(kind: MediaKind) -> MediaAsset:
     return service.upload_file(get_principal(), kind)
+
+
+@blueprint.post("/media/captions")
+@require_role(Role.EDITOR)
+@blueprint.doc(requestBody=FILE_REQUEST_BODY)
+@blueprint.response(200, CaptionsSchema)
+def convert_captions() -> dict[str, str]:
+    return {"captions": read_captions(receive_file("captions").read())}
 
 
 @blueprint.get("/media/<uuid:key>")

@@ -28,6 +28,10 @@ class UploadQuerySchema(RequestSchema):
     )
 
 
+class CaptionsSchema(ResponseSchema):
+    captions = fields.String(metadata={"description": "WebVTT, to be saved with an item."})
+
+
 class MediaAssetSchema(ResponseSchema):
     key = fields.UUID()
     kind = fields.Enum(MediaKind, by_value=True)

@@ -9,10 +9,12 @@ from goodstead.accounts.authentication import Principal
 from goodstead.accounts.models import Role
 from goodstead.errors import ApiError, NotFoundError
 from goodstead.extensions import db
+from goodstead.jobs import enqueue_after_commit
 from goodstead.media.documents import count_pdf_pages
 from goodstead.media.images import encode_image, load_image
 from goodstead.media.models import MediaAsset, MediaKind, MediaStatus
 from goodstead.media.storage import ENTRY_FILE_NAMES, SOURCE_FILE_NAME, create_asset_directory
+from goodstead.media.tasks import process_next_asset
 from goodstead.media.uploads import receive_file
 
 IMAGE_FORMATS = {MediaKind.IMAGE: "JPEG", MediaKind.POSTER: "WEBP"}
@@ -53,6 +55,8 @@ def upload_file(principal: Principal, kind: MediaKind) -> MediaAsset:
         asset.file_name = file.filename.replace("\x00", "")[:MAX_FILE_NAME_LENGTH]
     db.session.add(asset)
     db.session.flush()
+    if asset.status is MediaStatus.PROCESSING:
+        enqueue_after_commit(process_next_asset)
     return asset
 
 

@@ -120,7 +120,7 @@ def save_item(content_id: uuid.UUID, values: dict[str, Any]) -> ContentItem:
         item.poster_key = poster.key
     else:
         item.poster_key = item.media_key if MEDIA_KINDS.get(item.kind) is MediaKind.VIDEO else None
-    if media:
+    if media and media.key != item.media_key:
         attach_media(item, media)
 
     is_published = item.status is ContentStatus.PUBLISHED
