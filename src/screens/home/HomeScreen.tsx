@@ -1,10 +1,20 @@
-import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {useCatalogueQuery} from '../../hooks/contentQueries';
+import {useProgrammeQuery} from '../../hooks/programmeQueries';
+import {useManualRefresh} from '../../hooks/useManualRefresh';
+import {HomeHeader} from './components/HomeHeader';
+import {ProgrammeCards} from './components/ProgrammeCards';
 
 export function HomeScreen() {
+  const programmeQuery = useProgrammeQuery();
+  const catalogueQuery = useCatalogueQuery();
+  const refresh = useManualRefresh(() =>
+    Promise.all([programmeQuery.refetch(), catalogueQuery.refetch()]),
+  );
   return (
-    <ScrollScreen background="gradient">
-      <ScreenHeader title="Home" />
+    <ScrollScreen background="gradient" {...refresh}>
+      <HomeHeader />
+      <ProgrammeCards />
     </ScrollScreen>
   );
 }
