@@ -10,6 +10,7 @@ import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOutbox} from '../../hooks/useOutbox';
 import type {RootScreenProps} from '../../navigation/types';
+import {MIN_FLAGGED_PAIN, MIN_MODERATE_PAIN} from '../../utils/pain';
 import {showToast} from '../../utils/toast';
 import {EffortScale} from './components/EffortScale';
 import {PainAreaPicker} from './components/PainAreaPicker';
@@ -18,8 +19,6 @@ import {PainScale} from './components/PainScale';
 import {RatingHeader} from './components/RatingHeader';
 import {WellDoneMessage} from './components/WellDoneMessage';
 
-const MIN_PAIN_WITH_AREA = 4;
-const MIN_FLAGGED_PAIN = 7;
 /** How much of the pain scale stays in view when the screen scrolls to the questions below it. */
 const SCROLL_MARGIN = 140;
 
@@ -39,7 +38,7 @@ export function SessionRatingScreen({
   const [isSaved, setIsSaved] = useState(false);
 
   const hasAnswer = effort !== undefined || pain !== undefined;
-  const asksForArea = (pain ?? 0) >= MIN_PAIN_WITH_AREA;
+  const asksForArea = (pain ?? 0) >= MIN_MODERATE_PAIN;
   const raisesFlag = (pain ?? 0) >= MIN_FLAGGED_PAIN;
 
   function updateRating(changes: Rating): void {

@@ -1,4 +1,5 @@
 import type {OutboxOperation} from './OutboxOperation';
+import {saveFitnessTestResultOperation} from './fitnessTestOperations';
 import {
   reportUnwellOperation,
   saveSessionLogOperation,
@@ -6,6 +7,7 @@ import {
 
 /** Every write that works offline. The keys are persisted, so renaming one needs a migration. */
 export const outboxOperations = {
+saveFitnessTestResult: saveFitnessTestResultOperation,
   reportUnwell: reportUnwellOperation,
   saveSessionLog: saveSessionLogOperation,
 } satisfies Record<string, OutboxOperation<never>>;

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {useOutbox, useOutboxEntries} from '../hooks/useOutbox';
+import {Button} from './Button';
+import {NoticeBanner} from './NoticeBanner';
+
+/** Shows that the server refused a session log, a report of feeling unwell or a check result. */
+export function UnsentSessionBanner() {
+  const {t} = useTranslation(['player', 'common']);
+  const {retry, discard} = useOutbox('saveSessionLog');
+  const refusedEntries = [
+    ...useOutboxEntries('saveSessionLog'),
+    ...useOutboxEntries('reportUnwell'),
+    ...useOutboxEntries('saveFitnessTestResult'),
+  ].filter(entry => entry.errorCode !== null);
+
+  if (refusedEntries.length === 0) {
+    return null;
+  }
+  return (
+    <NoticeBanner
+      tone="danger"
+      title={t('unsent.title')}
+      message={t('unsent.message')}>
+      <Button
+        isSmall
+        label={t('common:actions.retry')}
+        onPress={() => refusedEntries.forEach(entry => retry(entry.id))}
+      />
+      <Button
+        isSmall
+        variant="dangerOutline"
+        label={t('unsent.discard')}
+        onPress={() => refusedEntries.forEach(entry => discard(entry.id))}
+      />
+    </NoticeBanner>
+  );
+}

@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {NavigationHeader} from '../../components/NavigationHeader';
+import {QueryFallback} from '../../components/QueryFallback';
+import {Screen} from '../../components/Screen';
+import {StaleDataBanner} from '../../components/StaleDataBanner';
+import {usePastSessionsQuery} from '../../hooks/progressQueries';
+import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
+import {useManualRefresh} from '../../hooks/useManualRefresh';
+import type {RootScreenProps} from '../../navigation/types';
+import {PastSessionRow} from './components/PastSessionRow';
+
+/** Reached from the list of recent sessions, so there is always at least one. */
+export function SessionHistoryScreen({
+  route,
+}: RootScreenProps<'SessionHistory'>) {
+  const {t} = useTranslation('progress', {keyPrefix: 'history'});
+  const query = usePastSessionsQuery(route.params.memberId);
+  const refreshProps = useManualRefresh(query.refetch);
+  const contentContainerStyle = useContentContainerStyle({gap: 10});
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen>
+      <NavigationHeader title={t('title')} />
+      <FlatList
+        data={query.data}
+        renderItem={({item}) => (
+          <Card padding="compact">
+            <PastSessionRow session={item} />
+          </Card>
+        )}
+        contentContainerStyle={contentContainerStyle}
+        onEndReached={query.isError ? undefined : loadNextPage}
+        ListHeaderComponent={<StaleDataBanner query={query} />}
+        ListEmptyComponent={
+          <QueryFallback query={query} errorTitle={t('errorTitle')} />
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="soft"
+              label={t('loadMore')}
+              isBusy={query.isFetchingNextPage}
+              onPress={loadNextPage}
+            />
+          ) : undefined
+        }
+        {...refreshProps}
+      />
+    </Screen>
+  );
+}
