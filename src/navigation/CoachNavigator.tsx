@@ -9,6 +9,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {coachScreens} from './groups/coachScreens';
 import {communityScreens} from './groups/communityScreens';
 import {notificationScreens} from './groups/notificationScreens';
+import {sessionHistoryScreen} from './groups/progressScreens';
 import {settingsScreens} from './groups/settingsScreens';
 import {FloatingTabBar} from './components/FloatingTabBar';
 import {Stack, stackScreenOptions, Tab} from './navigators';
@@ -40,6 +41,7 @@ export function CoachNavigator() {
       {coachScreens}
       {communityScreens}
       {notificationScreens}
+      {sessionHistoryScreen}
       {settingsScreens}
     </Stack.Navigator>
   );

@@ -7,7 +7,7 @@ import {
 
 /** Every write that works offline. The keys are persisted, so renaming one needs a migration. */
 export const outboxOperations = {
-saveFitnessTestResult: saveFitnessTestResultOperation,
+  saveFitnessTestResult: saveFitnessTestResultOperation,
   reportUnwell: reportUnwellOperation,
   saveSessionLog: saveSessionLogOperation,
 } satisfies Record<string, OutboxOperation<never>>;

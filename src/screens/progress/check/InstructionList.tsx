@@ -16,7 +16,11 @@ export function InstructionList({title, instructions}: InstructionListProps) {
       {instructions.map((instruction, index) => (
         <View key={instruction} accessible className="flex-row gap-3">
           <View className="h-8 w-8 items-center justify-center rounded-full bg-primary-soft">
-            <Text variant="label" weight="semibold" color="primary" maxScale={1.2}>
+            <Text
+              variant="label"
+              weight="semibold"
+              color="primary"
+              maxScale={1.2}>
               {index + 1}
             </Text>
           </View>

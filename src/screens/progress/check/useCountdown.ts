@@ -3,7 +3,10 @@ import {useEffect, useEffectEvent, useState} from 'react';
 const TICK_INTERVAL_MS = 200;
 
 /** The whole seconds left since mounting. It follows the clock, so late ticks cause no drift. */
-export function useCountdown(durationSec: number, onFinish: () => void): number {
+export function useCountdown(
+  durationSec: number,
+  onFinish: () => void,
+): number {
   const [remainingSec, setRemainingSec] = useState(durationSec);
   const finish = useEffectEvent(onFinish);
   useEffect(() => {

@@ -19,7 +19,10 @@ export function ActivityDaysCard({
           balanceDays: balance.recommendedDayCount,
         },
       )}>
-      <ActivityDaysRow name={t('common:disciplines.strength')} days={strength} />
+      <ActivityDaysRow
+        name={t('common:disciplines.strength')}
+        days={strength}
+      />
       <ActivityDaysRow name={t('common:disciplines.balance')} days={balance} />
     </SummaryCard>
   );

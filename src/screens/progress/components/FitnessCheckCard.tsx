@@ -12,14 +12,17 @@ interface FitnessCheckCardProps {
   isShownOnlyWhenDue?: boolean;
 }
 
-export function FitnessCheckCard({check, isShownOnlyWhenDue = false}: FitnessCheckCardProps) {
+export function FitnessCheckCard({
+  check,
+  isShownOnlyWhenDue = false,
+}: FitnessCheckCardProps) {
   const {t} = useTranslation('progress', {keyPrefix: 'offer'});
   const navigation = useNavigation();
   const status = useCheckStatus(check);
   const isDue = status === 'due';
   if (isShownOnlyWhenDue && !isDue) {
- return null;
-}
+    return null;
+  }
   return (
     <SummaryCard
       title={t('title')}

@@ -15,7 +15,9 @@ export function PastSessionRow({session}: {session: PastSession}) {
   return (
     <View accessible className="flex-row gap-3">
       {!isExtraLargeText && (
-        <View aria-hidden className="h-16 w-16 overflow-hidden rounded-thumbnail">
+        <View
+          aria-hidden
+          className="h-16 w-16 overflow-hidden rounded-thumbnail">
           <Image
             source={
               disciplineId
