@@ -18,3 +18,25 @@ export async function revokeAuthSession(refreshToken: string): Promise<void> {
     createBearerConfig(refreshToken),
   );
 }
+
+export async function registerMember(
+  registration: Schemas['Registration'],
+): Promise<AuthSession> {
+  return (
+    await apiClient.post('/auth/register', registration, {skipAuth: true})
+  ).data;
+}
+
+export async function requestResetCode(email: string): Promise<void> {
+  await apiClient.post('/auth/reset-code', {email}, {skipAuth: true});
+}
+
+export async function resetPassword(
+  passwordReset: Schemas['PasswordReset'],
+): Promise<AuthSession> {
+  return (
+    await apiClient.post('/auth/reset-password', passwordReset, {
+      skipAuth: true,
+    })
+  ).data;
+}

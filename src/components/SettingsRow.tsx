@@ -9,6 +9,8 @@ interface SettingsRowProps {
   icon: IconComponent;
   label: string;
   value?: string;
+  /** A line of its own below the label. */
+  description?: string;
   isDestructive?: boolean;
   onPress(): void;
 }
@@ -17,6 +19,7 @@ export function SettingsRow({
   icon,
   label,
   value,
+  description,
   isDestructive = false,
   onPress,
 }: SettingsRowProps) {
@@ -46,6 +49,11 @@ export function SettingsRow({
         {value && (
           <Text variant="label" color="textSecondary" className="max-w-full">
             {value}
+          </Text>
+        )}
+        {description && (
+          <Text variant="label" color="textSecondary" className="w-full pb-1">
+            {description}
           </Text>
         )}
       </View>

@@ -1,12 +1,36 @@
 import {useMutation} from '@tanstack/react-query';
-import {createAuthSession} from '../api/auth';
+import {
+  type AuthSession,
+  createAuthSession,
+  registerMember,
+  requestResetCode,
+  resetPassword,
+} from '../api/auth';
 import {startAuthSession} from '../store/authSessionThunks';
 import {useAppDispatch} from '../store/store';
 
-export function useSignInMutation() {
+function useAuthSessionMutation<Input>(
+  mutationFn: (input: Input) => Promise<AuthSession>,
+) {
   const dispatch = useAppDispatch();
   return useMutation({
-    mutationFn: createAuthSession,
+    mutationFn,
     onSuccess: authSession => dispatch(startAuthSession(authSession)),
   });
+}
+
+export function useSignInMutation() {
+  return useAuthSessionMutation(createAuthSession);
+}
+
+export function useRegistrationMutation() {
+  return useAuthSessionMutation(registerMember);
+}
+
+export function usePasswordResetMutation() {
+  return useAuthSessionMutation(resetPassword);
+}
+
+export function useResetCodeMutation() {
+  return useMutation({mutationFn: requestResetCode});
 }

@@ -6,6 +6,7 @@ import SquarePlay from 'lucide-react-native/icons/square-play';
 import Users from 'lucide-react-native/icons/users';
 import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
+import {useProfileSync} from '../hooks/useProfileSync';
 import {ChatScreen} from '../screens/chat/ChatScreen';
 import {CommunityScreen} from '../screens/community/CommunityScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
@@ -50,6 +51,7 @@ function MemberTabs() {
 }
 
 export function MemberNavigator() {
+  useProfileSync();
   return (
     <AudioProvider>
       <Stack.Navigator screenOptions={stackScreenOptions}>

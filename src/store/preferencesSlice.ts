@@ -5,12 +5,15 @@ import type {ThemeName} from '../themes/colors';
 /** Display settings of this phone. They apply before sign-in and survive sign-out. */
 export interface Preferences {
   textScale: Profile['textScale'];
+  /** Whether `textScale` was chosen on this phone and has not reached the profile. */
+  isTextScaleUnsaved: boolean;
   appearance: 'light' | 'dark' | 'system';
   themeName: ThemeName;
 }
 
 const initialState: Preferences = {
   textScale: 'normal',
+  isTextScaleUnsaved: false,
   appearance: 'system',
   themeName: 'blue',
 };
@@ -23,7 +26,15 @@ export const preferencesSlice = createSlice({
       state,
       {payload}: PayloadAction<Partial<Preferences>>,
     ) => ({...state, ...payload}),
+    textScaleChosen(state, {payload}: PayloadAction<Profile['textScale']>) {
+      state.textScale = payload;
+      state.isTextScaleUnsaved = true;
+    },
+    textScaleSaved(state, {payload}: PayloadAction<Profile['textScale']>) {
+      state.isTextScaleUnsaved = state.textScale !== payload;
+    },
   },
 });
 
-export const {preferencesChanged} = preferencesSlice.actions;
+export const {preferencesChanged, textScaleChosen, textScaleSaved} =
+  preferencesSlice.actions;

@@ -16,6 +16,7 @@ import {
 import type {AppServices} from '../native/services';
 import {authSessionSlice, userDataCleared} from './authSessionSlice';
 import {downloadsSlice} from './downloadsSlice';
+import {onboardingDraftSlice} from './onboardingDraftSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {programmeSlice} from './programmeSlice';
@@ -27,6 +28,7 @@ const migrations: MigrationManifest = {};
 const sliceReducer = combineSlices(
   authSessionSlice,
   downloadsSlice,
+  onboardingDraftSlice,
   outboxSlice,
   preferencesSlice,
   programmeSlice,

@@ -1,10 +1,99 @@
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScrollScreen} from '../../components/ScrollScreen';
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Armchair from 'lucide-react-native/icons/armchair';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {sceneArtwork} from '../../assets/artwork';
+import logo from '../../assets/logo.webp';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {OptionSheet} from '../../components/OptionSheet';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {useTextScaleChoice} from '../../hooks/useTextScaleChoice';
+import type {RootScreenProps} from '../../navigation/types';
 
-export function WelcomeScreen() {
+const BENEFITS = [
+  {key: 'noFloorWork', icon: Armchair},
+  {key: 'programme', icon: CalendarCheck},
+  {key: 'coaches', icon: MessageCircleHeart},
+] as const;
+
+export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
+  const {t} = useTranslation(['auth', 'common', 'settings']);
+  const bottomInset = useBottomInset();
+  const textScaleChoice = useTextScaleChoice();
+  const [isChoosingTextSize, setIsChoosingTextSize] = useState(false);
+
   return (
-    <ScrollScreen background="gradient">
-      <ScreenHeader title="Welcome" />
-    </ScrollScreen>
+    <Screen background="gradient">
+      <ScrollView bounces={false} contentContainerClassName="grow">
+        <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pt-2">
+          <View className="flex-row items-center gap-2.5">
+            <View className="rounded-scale bg-white p-1.5">
+              <Image aria-hidden source={logo} style={styles.logo} />
+            </View>
+            <Text variant="heading" maxScale={1.4}>
+              {t('common:appName')}
+            </Text>
+          </View>
+          <Button
+            isSmall
+            variant="soft"
+            icon={ALargeSmall}
+            label={t('settings:textSize.title')}
+            onPress={() => setIsChoosingTextSize(true)}
+          />
+        </View>
+        <View className="grow items-center justify-end overflow-hidden pb-3">
+          <Image
+            aria-hidden
+            source={sceneArtwork.welcome}
+            resizeMode="contain"
+            style={styles.scene}
+          />
+        </View>
+        <View className="gap-2 rounded-t-hero bg-surface px-5 pb-4 pt-6">
+          <Text variant="display">{t('welcome.title')}</Text>
+          <Text color="textSecondary">{t('welcome.subtitle')}</Text>
+          <View className="gap-2 pt-2">
+            {BENEFITS.map(({key, icon}) => (
+              <View key={key} className="flex-row items-center gap-2.5">
+                <Icon icon={icon} color="primary" size={22} />
+                <Text className="flex-1">{t(`welcome.${key}`)}</Text>
+              </View>
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+      <View
+        className="gap-3 bg-surface px-4 pt-2"
+        style={{paddingBottom: Math.max(bottomInset, 16)}}>
+        <Button
+          label={t('createAccount')}
+          onPress={() => navigation.navigate('Registration')}
+        />
+        <Button
+          variant="outline"
+          label={t('signIn.action')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </View>
+      <OptionSheet
+        isVisible={isChoosingTextSize}
+        title={t('settings:textSize.title')}
+        onClose={() => setIsChoosingTextSize(false)}
+        {...textScaleChoice}
+      />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  logo: {width: 36, height: 36},
+  // The artwork has wide empty margins, which the screen's edges crop.
+  scene: {width: 448, height: 252},
+});

@@ -1,0 +1,116 @@
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {hasErrorCode} from '../../api/errors';
+import type {Schemas} from '../../api/types';
+import {Button} from '../../components/Button';
+import {CheckboxRow} from '../../components/CheckboxRow';
+import {FieldError} from '../../components/FieldError';
+import {FormTextField} from '../../components/FormTextField';
+import {PasswordField} from '../../components/PasswordField';
+import {RequestError} from '../../components/RequestError';
+import {useRegistrationMutation} from '../../hooks/authQueries';
+import type {RootScreenProps} from '../../navigation/types';
+import {validateDisplayName} from '../../utils/accountRules';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {openLegalPage} from '../../utils/legalPages';
+import {AuthLayout} from './components/AuthLayout';
+import {EmailField} from './components/EmailField';
+
+export function RegistrationScreen({
+  navigation,
+}: RootScreenProps<'Registration'>) {
+  const {t} = useTranslation('auth');
+  const registration = useRegistrationMutation();
+  const {control, getValues, handleSubmit, setError, setFocus} = useForm<
+    Schemas['Registration']
+  >({
+    defaultValues: {displayName: '', email: '', password: ''},
+  });
+  const terms = useController({
+    control,
+    name: 'termsAccepted',
+    rules: {required: t('errors.terms')},
+  });
+
+  function showEmailTakenError(error: Error) {
+    if (hasErrorCode(error, 'email_taken')) {
+      setError('email', {message: getErrorMessage(error)}, {shouldFocus: true});
+    }
+  }
+  const submitForm = handleSubmit(values =>
+    registration.mutate(values, {onError: showEmailTakenError}),
+  );
+
+  return (
+    <AuthLayout
+      title={t('registration.title')}
+      subtitle={t('registration.subtitle')}
+      alternative={{
+        question: t('registration.existingMember'),
+        button: (
+          <Button
+            variant="outline"
+            label={t('signIn.action')}
+            onPress={() =>
+              navigation.replace('SignIn', {email: getValues('email')})
+            }
+          />
+        ),
+      }}>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('fields.name')}
+        hint={t('fields.nameHint')}
+        validate={validateDisplayName}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        isNew
+        control={control}
+        name="password"
+        label={t('fields.password')}
+        returnKeyType="done"
+      />
+      <View className="gap-1.5">
+        <CheckboxRow
+          label={t('registration.acceptTerms')}
+          isSelected={Boolean(terms.field.value)}
+          onPress={() => terms.field.onChange(!terms.field.value)}
+        />
+        <FieldError message={terms.fieldState.error?.message} />
+        <View className="flex-row flex-wrap justify-center">
+          <Button
+            isSmall
+            variant="text"
+            label={t('legal.terms')}
+            onPress={() => openLegalPage('terms')}
+          />
+          <Button
+            isSmall
+            variant="text"
+            label={t('legal.privacy')}
+            onPress={() => openLegalPage('privacy')}
+          />
+        </View>
+      </View>
+      <RequestError error={registration.error} ignoredCodes={['email_taken']} />
+      <Button
+        label={t('registration.action')}
+        isBusy={registration.isPending}
+        onPress={submitForm}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '../../components/Button';
+import {NoticeBanner} from '../../components/NoticeBanner';
+import {QueryFallback} from '../../components/QueryFallback';
+import {SceneImage} from '../../components/SceneImage';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {Text} from '../../components/Text';
+import {useProgrammeQuery} from '../../hooks/programmeQueries';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
+import type {RootScreenProps} from '../../navigation/types';
+import {userUpdated} from '../../store/authSessionSlice';
+import {onboardingDraftCleared} from '../../store/onboardingDraftSlice';
+import {useAppDispatch, useAppSelector} from '../../store/store';
+import {formatList} from '../../utils/format';
+import {getFirstName} from '../../utils/text';
+import {FirstWeekList} from './components/FirstWeekList';
+
+export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
+  const {t} = useTranslation(['onboarding', 'common']);
+  const dispatch = useAppDispatch();
+  const {displayName} = useCurrentUser();
+  const conditions = useAppSelector(state => state.onboardingDraft.conditions);
+  const programmeQuery = useProgrammeQuery();
+  const programme = programmeQuery.data;
+  const sessions = programme?.sessions ?? [];
+  const conditionNames = conditions
+    .filter(condition => condition !== 'none')
+    .map(condition => t(`common:conditionsInSentence.${condition}`));
+
+  function getTitle(): string {
+    if (sessions.length > 0) {
+      return t('firstWeek.title');
+    }
+    return t(
+      programmeQuery.isLoading
+        ? 'firstWeek.planningTitle'
+        : 'firstWeek.savedTitle',
+    );
+  }
+
+  function finishOnboarding() {
+    dispatch(userUpdated({hasProfile: true}));
+    dispatch(onboardingDraftCleared());
+  }
+
+  return (
+    <ScrollScreen
+      background="gradient"
+      footer={
+        <>
+          <Button label={t('firstWeek.goHome')} onPress={finishOnboarding} />
+          <Button
+            variant="text"
+            label={t('firstWeek.changeAnswers')}
+            onPress={navigation.popToTop}
+          />
+        </>
+      }>
+      <SceneImage scene="coach" height={140} />
+      <View className="gap-1.5">
+        <Text variant="title" className="text-center">
+          {getTitle()}
+        </Text>
+        {sessions.length > 0 && (
+          <Text className="px-4 text-center">
+            {t(
+              conditionNames.length > 0
+                ? 'firstWeek.summaryWithConditions'
+                : 'firstWeek.summary',
+              {
+                count: sessions.length,
+                name: getFirstName(displayName),
+                conditions: formatList(conditionNames),
+              },
+            )}
+          </Text>
+        )}
+      </View>
+      {programme?.care.doctorFirstReason && (
+        <NoticeBanner tone="warning" message={t('heart.notCleared')} />
+      )}
+      {sessions.length > 0 && <FirstWeekList sessions={sessions} />}
+      {programme && sessions.length < programme.targetCount && (
+        <NoticeBanner message={t('firstWeek.shortWeek')} />
+      )}
+      {!programme && (
+        <QueryFallback
+          query={programmeQuery}
+          errorTitle={t('firstWeek.loadError')}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,10 @@
+import {Linking} from 'react-native';
+import {resolveApiUrl} from '../api/client';
+import {showErrorToast} from './toast';
+
+export type LegalPage = 'terms' | 'privacy' | 'account-deletion' | 'contact';
+
+/** Opens one of the server's public pages in the phone's browser. */
+export function openLegalPage(page: LegalPage): void {
+  Linking.openURL(resolveApiUrl(`/legal/${page}`)).catch(showErrorToast);
+}
