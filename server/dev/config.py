@@ -24,5 +24,7 @@ def load_dev_config(database_name: str | None = None) -> Config:
         redis_url=os.environ.get("REDIS_URL", "redis://localhost:6379"),
         secret_key="development-only-secret-key-of-sufficient-length",
         media_directory=SERVER_DIRECTORY / "instance" / name / "media",
+        operator_name="Example Health Ltd",
+        operator_email="support@example.com",
         redis_namespace=name,
     )

@@ -4,8 +4,10 @@ from datetime import timedelta
 from pathlib import Path
 
 from flask import Flask
+from jwt import Key
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from goodstead.accounts.commands import member_commands, staff_commands
 from goodstead.accounts.routes.account import blueprint as account_blueprint
 from goodstead.accounts.routes.auth import blueprint as auth_blueprint
 from goodstead.accounts.routes.profile import blueprint as profile_blueprint
@@ -25,6 +27,7 @@ from goodstead.context import Services
 from goodstead.errors import ApiError, render_api_error
 from goodstead.extensions import db, jwt, limiter, migrate
 from goodstead.jobs import create_celery
+from goodstead.legal.routes import blueprint as legal_blueprint
 from goodstead.media.routes import blueprint as media_blueprint
 from goodstead.media.uploads import UploadRequest
 from goodstead.programmes.routes import blueprint as programmes_blueprint
@@ -66,6 +69,7 @@ def create_app(config: Config, services: Services) -> Flask:
             # Parameters hold health answers and message text, which must not reach the logs.
             "hide_parameters": True,
         },
+        JWT_SECRET_KEY=Key.load(config.secret_key, "HS256"),
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
         RATELIMIT_STORAGE_URI=config.redis_url,
@@ -86,6 +90,9 @@ def create_app(config: Config, services: Services) -> Flask:
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     app.cli.add_command(content_commands)
+    app.register_blueprint(legal_blueprint)
+    app.cli.add_command(member_commands)
+    app.cli.add_command(staff_commands)
     app.register_error_handler(ApiError, render_api_error)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.proxy_count, x_proto=0)  # type: ignore[method-assign]

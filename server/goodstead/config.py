@@ -16,6 +16,9 @@ class Config:
     redis_url: str
     secret_key: str
     media_directory: Path
+    # The organisation that runs the service, as the public terms and privacy pages name it.
+    operator_name: str
+    operator_email: str
     # Prefix of the Celery keys, the Socket.IO channel and the rate limit keys in Redis.
     redis_namespace: str = "goodstead"
     # Internal nginx location of media_directory. If None, Flask sends the files itself.
@@ -38,6 +41,8 @@ def load_config() -> Config:
         redis_url=get_required_variable("REDIS_URL"),
         secret_key=get_required_variable("SECRET_KEY"),
         media_directory=Path(get_required_variable("MEDIA_DIRECTORY")).resolve(),
+        operator_name=get_required_variable("OPERATOR_NAME"),
+        operator_email=get_required_variable("OPERATOR_EMAIL"),
         redis_namespace=os.environ.get("REDIS_NAMESPACE", Config.redis_namespace),
         media_accel_location=os.environ.get("MEDIA_ACCEL_LOCATION"),
         proxy_count=int(os.environ.get("PROXY_COUNT", Config.proxy_count)),

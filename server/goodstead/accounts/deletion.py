@@ -17,9 +17,11 @@ from goodstead.transactions import commit_transaction
 
 
 def delete_account(user_id: uuid.UUID) -> None:
-    lock_user(user_id).deleted_at = get_current_time()
+    user = lock_user(user_id)
+    user.deleted_at = user.deleted_at or get_current_time()
     revoke_user_devices(user_id)
-    notify_change("inbox", get_role_room(Role.COACH))
+    for topic in ("inbox", "members"):
+        notify_change(topic, get_role_room(Role.COACH))
 
 
 def purge_user(user_id: uuid.UUID) -> None:

@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from flask_jwt_extended import create_access_token, create_refresh_token
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, delete
 
 from goodstead.accounts.models import RefreshToken, User
 from goodstead.extensions import db
+from goodstead.realtime import disconnect_devices
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 # The claim that holds the id of the device's RefreshToken row.
@@ -37,13 +38,14 @@ def register_device(user: User) -> TokenPair:
     return sign_tokens(user, device.id)
 
 
+def revoke_matching_devices(*criteria: ColumnElement[bool]) -> None:
+    statement = delete(RefreshToken).where(*criteria).returning(RefreshToken.id)
+    disconnect_devices(db.session.scalars(statement).all())
+
+
 def revoke_device(device_id: uuid.UUID) -> None:
-    db.session.execute(delete(RefreshToken).where(RefreshToken.id == device_id))
+    revoke_matching_devices(RefreshToken.id == device_id)
 
 
 def revoke_user_devices(user_id: uuid.UUID, except_device_id: uuid.UUID | None = None) -> None:
-    db.session.execute(
-        delete(RefreshToken).where(
-            RefreshToken.user_id == user_id, RefreshToken.id != except_device_id
-        )
-    )
+    revoke_matching_devices(RefreshToken.user_id == user_id, RefreshToken.id != except_device_id)

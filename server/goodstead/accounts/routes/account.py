@@ -1,4 +1,6 @@
-from goodstead.accounts import deletion, passwords, rate_limits, service
+from typing import Any
+
+from goodstead.accounts import deletion, export, passwords, rate_limits, service
 from goodstead.accounts.authentication import get_principal, require_role
 from goodstead.accounts.models import Role
 from goodstead.accounts.schemas import AccountChangesSchema, PasswordChangeSchema, UserSchema
@@ -22,6 +24,13 @@ def rename_user(display_name: str) -> service.UserSummary:
 @blueprint.response(204)
 def change_password(current_password: str, new_password: str) -> None:
     passwords.change_password(get_principal(), current_password, new_password)
+
+
+@blueprint.get("/account/export")
+@require_role(Role.MEMBER)
+@blueprint.response(200, {"type": "object"})
+def export_member_data() -> dict[str, Any]:
+    return export.export_member_data(get_principal().user_id)
 
 
 @blueprint.delete("/account")
