@@ -9,3 +9,10 @@ export function createErrorBody(code: string) {
 }
 
 afterEach(() => apiMock.reset());
+
+/** The JSON bodies of the requests that were sent with `method` to `url`, oldest first. */
+export function getRequestBodies(method: string, url: string) {
+  return apiMock.history[method]
+    .filter(request => request.url === url)
+    .map(request => JSON.parse(request.data));
+}

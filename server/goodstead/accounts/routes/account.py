@@ -28,7 +28,7 @@ def change_password(current_password: str, new_password: str) -> None:
 
 @blueprint.get("/account/export")
 @require_role(Role.MEMBER)
-@blueprint.response(200, {"type": "object"})
+@blueprint.response(200, description="A JSON object with one key for each kind of data.")
 def export_member_data() -> dict[str, Any]:
     return export.export_member_data(get_principal().user_id)
 
