@@ -14,7 +14,10 @@ export async function fillField(label: string, text: string) {
 }
 
 /** Signs in from Welcome. */
-export async function signIn(email = 'ann@example.com', password = 'long enough') {
+export async function signIn(
+  email = 'ann@example.com',
+  password = 'long enough',
+) {
   await pressButton('Sign in');
   await fillField('Email address', email);
   await fillField('Password', password);

@@ -14,6 +14,8 @@ import {useCurrentUser} from './useCurrentUser';
 
 export const profileKeys = {all: ['profile']} as const;
 
+// programmeQueries imports this module, so importing its keys would create a require cycle.
+const PROGRAMME_KEY = ['programme'];
 // Mutations of one scope run in order, so the last response holds the newest profile.
 const PROFILE_SCOPE = {id: 'profile'};
 
@@ -44,7 +46,7 @@ export function useProfileSaveMutation() {
     onSuccess: async profile => {
       await cacheSavedProfile(queryClient, profile);
       // Removed rather than invalidated, so that a week planned for earlier answers never shows.
-      queryClient.removeQueries({queryKey: ['programme']});
+      queryClient.removeQueries({queryKey: PROGRAMME_KEY});
     },
   });
 }
@@ -57,7 +59,7 @@ export function useProfileUpdateMutation() {
     scope: PROFILE_SCOPE,
     onSuccess: async profile => {
       await cacheSavedProfile(queryClient, profile);
-      queryClient.invalidateQueries({queryKey: ['programme']});
+      queryClient.invalidateQueries({queryKey: PROGRAMME_KEY});
     },
   });
 }

@@ -9,7 +9,9 @@ import {navigateTo, renderApp} from '../../jest/renderApp';
 let serverProfile;
 
 function mockProfileUpdates() {
-  apiMock.onPatch('/profile').reply(({data}) => [200, Object.assign(serverProfile, JSON.parse(data))]);
+  apiMock
+    .onPatch('/profile')
+    .reply(({data}) => [200, Object.assign(serverProfile, JSON.parse(data))]);
 }
 
 async function renderSettings(profileFields = {}) {
@@ -24,13 +26,19 @@ async function renderSettings(profileFields = {}) {
 test('sends only the time zone when the phone’s differs', async () => {
   await renderSettings({timeZone: 'Asia/Kolkata'});
 
-  await waitFor(() => expect(getRequestBodies('patch', '/profile')).toEqual([{timeZone: getTimeZone()}]));
+  await waitFor(() =>
+    expect(getRequestBodies('patch', '/profile')).toEqual([
+      {timeZone: getTimeZone()},
+    ]),
+  );
 });
 
 test('adopts the profile’s text size', async () => {
   await renderSettings({textScale: 'large'});
 
-  expect(await screen.findByRole('radio', {name: 'Large', checked: true})).toBeVisible();
+  expect(
+    await screen.findByRole('radio', {name: 'Large', checked: true}),
+  ).toBeVisible();
 });
 
 test('sends a chosen text size once', async () => {

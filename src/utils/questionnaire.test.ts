@@ -1,5 +1,10 @@
 import {createProfile} from '../../jest/factories';
-import {convertToAnswers, findInvalidAnswer, hasChangedAnswers, toggleCondition} from './questionnaire';
+import {
+  convertToAnswers,
+  findInvalidAnswer,
+  hasChangedAnswers,
+  toggleCondition,
+} from './questionnaire';
 
 const answers = convertToAnswers(createProfile({availableDays: [1, 3]}));
 

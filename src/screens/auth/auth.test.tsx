@@ -1,7 +1,16 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {fillField, pressButton, pressByRole, signIn} from '../../../jest/accountActions';
-import {apiMock, createErrorBody, getRequestBodies} from '../../../jest/apiMock';
+import {
+  fillField,
+  pressButton,
+  pressByRole,
+  signIn,
+} from '../../../jest/accountActions';
+import {
+  apiMock,
+  createErrorBody,
+  getRequestBodies,
+} from '../../../jest/apiMock';
 import {createAuthSession, createUser} from '../../../jest/factories';
 import {navigateTo, renderApp} from '../../../jest/renderApp';
 
@@ -18,7 +27,9 @@ test('Welcome changes the text size', async () => {
   await pressButton('Text size');
   await pressByRole('radio', 'Large');
 
-  expect(await screen.findByText('Guided exercise for life after 50.')).toHaveStyle({fontSize: 18 * 1.2});
+  expect(
+    await screen.findByText('Guided exercise for life after 50.'),
+  ).toHaveStyle({fontSize: 18 * 1.2});
 });
 
 describe('registration', () => {
@@ -38,7 +49,12 @@ describe('registration', () => {
 
     await findFirstQuestion();
     expect(getRequestBodies('post', '/auth/register')).toEqual([
-      {displayName: 'Ann Lee', email: EMAIL, password: 'long enough', termsAccepted: true},
+      {
+        displayName: 'Ann Lee',
+        email: EMAIL,
+        password: 'long enough',
+        termsAccepted: true,
+      },
     ]);
   });
 
@@ -71,7 +87,9 @@ describe('registration', () => {
 
     await pressButton('Terms of use');
 
-    expect(Linking.openURL).toHaveBeenLastCalledWith('https://api.example.test/legal/terms');
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      'https://api.example.test/legal/terms',
+    );
   });
 });
 
@@ -84,7 +102,9 @@ describe('sign-in', () => {
   });
 
   test('keeps the input after a wrong password', async () => {
-    apiMock.onPost('/auth/login').reply(401, createErrorBody('invalid_credentials'));
+    apiMock
+      .onPost('/auth/login')
+      .reply(401, createErrorBody('invalid_credentials'));
 
     await signIn();
 
@@ -107,18 +127,27 @@ describe('sign-in', () => {
 
     await pressButton('Show password');
 
-    await waitFor(() => expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false));
+    await waitFor(() =>
+      expect(screen.getByLabelText('Password')).toHaveProp(
+        'secureTextEntry',
+        false,
+      ),
+    );
   });
 
   test('cancels a pending deletion only after the member agrees', async () => {
-    apiMock.onPost('/auth/login').replyOnce(409, createErrorBody('deletion_pending'));
+    apiMock
+      .onPost('/auth/login')
+      .replyOnce(409, createErrorBody('deletion_pending'));
     apiMock.onPost('/auth/login').replyOnce(200, newMemberSession);
     await signIn();
 
     await pressButton('Keep my account');
 
     await findFirstQuestion();
-    expect(getRequestBodies('post', '/auth/login').map(body => body.cancelDeletion)).toEqual([undefined, true]);
+    expect(
+      getRequestBodies('post', '/auth/login').map(body => body.cancelDeletion),
+    ).toEqual([undefined, true]);
   });
 });
 
@@ -138,11 +167,15 @@ describe('password reset', () => {
     await pressButton('Save and sign in');
 
     await findFirstQuestion();
-    expect(getRequestBodies('post', '/auth/reset-password')).toMatchObject([{email: EMAIL, code: '123456'}]);
+    expect(getRequestBodies('post', '/auth/reset-password')).toMatchObject([
+      {email: EMAIL, code: '123456'},
+    ]);
   });
 
   test('explains a wrong code', async () => {
-    apiMock.onPost('/auth/reset-password').reply(422, createErrorBody('invalid_reset_code'));
+    apiMock
+      .onPost('/auth/reset-password')
+      .reply(422, createErrorBody('invalid_reset_code'));
 
     await pressButton('Save and sign in');
 

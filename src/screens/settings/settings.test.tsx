@@ -1,7 +1,15 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {getTimeZone} from 'react-native-localize';
-import {fillField, pressButton, pressByRole} from '../../../jest/accountActions';
-import {apiMock, createErrorBody, getRequestBodies} from '../../../jest/apiMock';
+import {
+  fillField,
+  pressButton,
+  pressByRole,
+} from '../../../jest/accountActions';
+import {
+  apiMock,
+  createErrorBody,
+  getRequestBodies,
+} from '../../../jest/apiMock';
 import {createProfile, createUser} from '../../../jest/factories';
 import {navigateTo, renderApp} from '../../../jest/renderApp';
 import {palettes} from '../../themes/colors';
@@ -22,7 +30,9 @@ function countProgrammeRequests() {
 
 describe('answers', () => {
   beforeEach(async () => {
-    apiMock.onPatch('/profile').reply(({data}) => [200, {...profile, ...JSON.parse(data)}]);
+    apiMock
+      .onPatch('/profile')
+      .reply(({data}) => [200, {...profile, ...JSON.parse(data)}]);
     await openSettingsRow('My answers');
   });
 
@@ -41,7 +51,9 @@ describe('answers', () => {
     await pressButton('Save');
 
     await screen.findByText('Knee, Hip');
-    expect(getRequestBodies('patch', '/profile')).toEqual([{conditions: ['knee', 'hip']}]);
+    expect(getRequestBodies('patch', '/profile')).toEqual([
+      {conditions: ['knee', 'hip']},
+    ]);
   });
 
   test('refetches the programme after a confirmed change of availability', async () => {
@@ -50,7 +62,9 @@ describe('answers', () => {
 
     await pressButton('Update my programme');
 
-    await waitFor(() => expect(countProgrammeRequests()).toBeGreaterThan(requestCount));
+    await waitFor(() =>
+      expect(countProgrammeRequests()).toBeGreaterThan(requestCount),
+    );
   });
 
   test('saves nothing if the change of availability is declined', async () => {
@@ -90,7 +104,9 @@ test('applies a colour theme', async () => {
   await pressByRole('radio', 'Dark');
   await pressButton('Sign out');
 
-  expect(await screen.findByText('Stay signed in')).toHaveStyle({color: palettes.green.dark.primary});
+  expect(await screen.findByText('Stay signed in')).toHaveStyle({
+    color: palettes.green.dark.primary,
+  });
 });
 
 test('shows a changed name', async () => {
@@ -108,16 +124,19 @@ test('shows a changed name', async () => {
 test.each([
   [[204], 'Your password has been changed.'],
   [[422, createErrorBody('incorrect_password')], /isn’t your current password/],
-])('reports a password change that is answered with %j', async (response, expectedText) => {
-  apiMock.onPut('/account/password').reply(...response);
-  await openSettingsRow('Change password');
-  await fillField('Current password', 'old password');
-  await fillField('New password', 'new password');
+])(
+  'reports a password change that is answered with %j',
+  async (response, expectedText) => {
+    apiMock.onPut('/account/password').reply(...response);
+    await openSettingsRow('Change password');
+    await fillField('Current password', 'old password');
+    await fillField('New password', 'new password');
 
-  await pressButton('Save');
+    await pressButton('Save');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('shares the export as a JSON file', async () => {
   const accountExport = {account: {email: 'ann@example.com'}};
@@ -126,8 +145,14 @@ test('shares the export as a JSON file', async () => {
 
   await pressButton('Save or send a copy');
 
-  await waitFor(() => expect(fileSharing.sharedFiles).toMatchObject([{name: 'Goodstead data.json'}]));
-  expect([...fileStorage.files.values()].map(text => JSON.parse(text))).toEqual([accountExport]);
+  await waitFor(() =>
+    expect(fileSharing.sharedFiles).toMatchObject([
+      {name: 'Goodstead data.json'},
+    ]),
+  );
+  expect([...fileStorage.files.values()].map(text => JSON.parse(text))).toEqual(
+    [accountExport],
+  );
 });
 
 test('signs out after deleting the account', async () => {
@@ -151,11 +176,18 @@ test('stays signed in if the deletion fails', async () => {
   expect(await screen.findByText(/We couldn’t connect/)).toBeVisible();
 });
 
-test.each(['coach', 'editor'])('the %s’s Account tab has no back button and no member rows', async role => {
-  await renderApp({user: createUser({role, hasProfile: false})});
+test.each(['coach', 'editor'])(
+  'the %s’s Account tab has no back button and no member rows',
+  async role => {
+    await renderApp({user: createUser({role, hasProfile: false})});
 
-  await pressByRole('tab', 'Account');
+    await pressByRole('tab', 'Account');
 
-  await screen.findByRole('button', {name: 'Change password'});
-  expect(screen.queryByRole('button', {name: /Back|My answers|Subscription|Delete account/})).toBeNull();
-});
+    await screen.findByRole('button', {name: 'Change password'});
+    expect(
+      screen.queryByRole('button', {
+        name: /Back|My answers|Subscription|Delete account/,
+      }),
+    ).toBeNull();
+  },
+);

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Profile} from '../../../api/profile';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {useProgrammeQuery} from '../../../hooks/programmeQueries';
 import type {Answers} from '../../../utils/questionnaire';
 
 interface AvailabilityDialogProps {
@@ -17,6 +18,9 @@ export function AvailabilityDialog({
   onCancel,
 }: AvailabilityDialogProps) {
   const {t} = useTranslation('settings');
+  const {data: programme} = useProgrammeQuery();
+  const doneCount =
+    programme?.sessions.filter(({status}) => status === 'done').length ?? 0;
 
   function getTitle(): string {
     if (answers.availableDays.length !== profile.availableDays.length) {
@@ -33,7 +37,7 @@ export function AvailabilityDialog({
     <ConfirmDialog
       isVisible
       title={getTitle()}
-      message={t('availability.message')}
+      message={t('availability.message', {count: doneCount})}
       confirmLabel={t('availability.confirm')}
       cancelLabel={t('availability.cancel')}
       onConfirm={onConfirm}
