@@ -19,3 +19,11 @@ export function isWithinLimit(
 export function getFirstName(displayName: string): string {
   return displayName.split(/\s+/)[0];
 }
+
+/** Removes case, combining accents and apostrophes, whose shape depends on the keyboard. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
