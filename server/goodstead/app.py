@@ -5,6 +5,7 @@ from pathlib import Path
 
 from flask import Flask
 from jwt import Key
+from sqlalchemy.exc import OperationalError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from goodstead.accounts.commands import member_commands, staff_commands
@@ -24,10 +25,12 @@ from goodstead.content.commands import content_commands
 from goodstead.content.editing.routes import blueprint as editing_blueprint
 from goodstead.content.routes import blueprint as content_blueprint
 from goodstead.context import Services
-from goodstead.errors import ApiError, render_api_error
+from goodstead.errors import ApiError, render_api_error, render_database_error
 from goodstead.extensions import db, jwt, limiter, migrate
+from goodstead.health.routes import blueprint as health_blueprint
 from goodstead.jobs import create_celery
 from goodstead.legal.routes import blueprint as legal_blueprint
+from goodstead.logs import finish_request_log, start_request_log
 from goodstead.media.routes import blueprint as media_blueprint
 from goodstead.media.uploads import UploadRequest
 from goodstead.programmes.routes import blueprint as programmes_blueprint
@@ -50,6 +53,7 @@ BLUEPRINTS = [
     posts_blueprint,
     content_blueprint,
     editing_blueprint,
+    health_blueprint,
     media_blueprint,
     programmes_blueprint,
     progress_blueprint,
@@ -79,6 +83,9 @@ def create_app(config: Config, services: Services) -> Flask:
     app.extensions["goodstead.config"] = config
     app.extensions["goodstead.services"] = services
 
+    app.before_request(start_request_log)
+    app.after_request(finish_request_log)
+
     db.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
@@ -94,6 +101,7 @@ def create_app(config: Config, services: Services) -> Flask:
     app.cli.add_command(member_commands)
     app.cli.add_command(staff_commands)
     app.register_error_handler(ApiError, render_api_error)
+    app.register_error_handler(OperationalError, render_database_error)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -2,8 +2,9 @@
 
 from typing import Any
 
-from flask import Response, jsonify
+from flask import Response, current_app, jsonify
 from marshmallow import fields
+from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException
 
 from goodstead.schemas import ResponseSchema
@@ -46,6 +47,12 @@ def render_api_error(error: ApiError) -> Response:
     response = jsonify(ErrorSchema().dump(error))
     response.status_code = error.status
     return response
+
+
+def render_database_error(error: OperationalError) -> Response:
+    """Answer a lost connection or a deadlock with a 503, which the outbox retries."""
+    current_app.logger.error("database operation failed", exc_info=error)
+    return render_api_error(ApiError(503, "server_error", "database is unavailable"))
 
 
 def flatten_messages(messages: dict[str, Any], prefix: str = "") -> FieldErrors:

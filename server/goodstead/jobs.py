@@ -40,6 +40,7 @@ def create_celery(app: Flask, config: Config) -> Celery:
         imports=sorted({name.rpartition(".")[0] for name in TASK_SCHEDULES}),
         task_publish_retry=False,
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
         broker_connection_max_retries=None,
         beat_schedule={
             name: {"task": name, "schedule": schedule} for name, schedule in TASK_SCHEDULES.items()
