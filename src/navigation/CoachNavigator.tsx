@@ -2,6 +2,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
+import {useInboxCount} from '../hooks/coachQueries';
 import {InboxScreen} from '../screens/coach/InboxScreen';
 import {MembersScreen} from '../screens/coach/MembersScreen';
 import {ModerationScreen} from '../screens/moderation/ModerationScreen';
@@ -22,11 +23,12 @@ const icons = {
 };
 
 function CoachTabs() {
+  const inboxCount = useInboxCount();
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}
       tabBar={props => <FloatingTabBar {...props} icons={icons} />}>
-      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} options={{tabBarBadge: inboxCount}} />
       <Tab.Screen name="Members" component={MembersScreen} />
       <Tab.Screen name="Moderation" component={ModerationScreen} />
       <Tab.Screen name="Account" component={SettingsScreen} />

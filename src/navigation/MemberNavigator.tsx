@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
 import {useProfileSync} from '../hooks/useProfileSync';
+import {useUnreadCount} from '../hooks/chatQueries';
 import {ChatScreen} from '../screens/chat/ChatScreen';
 import {CommunityScreen} from '../screens/community/CommunityScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
@@ -34,6 +35,7 @@ const icons = {
 };
 
 function MemberTabs() {
+  const unreadCount = useUnreadCount();
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}
@@ -45,7 +47,7 @@ function MemberTabs() {
       <Tab.Screen name="Library" component={LibraryNavigator} />
       <Tab.Screen name="Spaces" component={SpacesNavigator} />
       <Tab.Screen name="Community" component={CommunityScreen} />
-      <Tab.Screen name="Coach" component={ChatScreen} />
+      <Tab.Screen name="Coach" component={ChatScreen} options={{tabBarBadge: unreadCount}} />
     </Tab.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
 import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
+import {keepFirstPage} from './pagination';
 import {hasErrorCode} from '../api/errors';
 
 declare module '@tanstack/react-query' {
@@ -53,5 +54,6 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     shouldDehydrateQuery: query =>
       query.meta?.persist === true && query.state.data !== undefined,
     shouldDehydrateMutation: () => false,
+    serializeData: keepFirstPage,
   },
 };

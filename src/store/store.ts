@@ -17,6 +17,7 @@ import type {AppServices} from '../native/services';
 import {authSessionSlice, userDataCleared} from './authSessionSlice';
 import {downloadsSlice} from './downloadsSlice';
 import {onboardingDraftSlice} from './onboardingDraftSlice';
+import {messageDraftsSlice} from './messageDraftsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {programmeSlice} from './programmeSlice';
@@ -29,6 +30,7 @@ const sliceReducer = combineSlices(
   authSessionSlice,
   downloadsSlice,
   onboardingDraftSlice,
+  messageDraftsSlice,
   outboxSlice,
   preferencesSlice,
   programmeSlice,

@@ -23,6 +23,7 @@ SELECT_FLAGS = (
         PainFlag.kind,
         PainFlag.pain,
         PainFlag.pain_area,
+        PainFlag.content_id,
         ContentItem.title.label("content_title"),
         PainFlag.created_at,
         PainFlag.opened_at,

@@ -64,6 +64,7 @@ class MemberFlagSchema(ResponseSchema):
     kind = fields.Enum(PainFlagKind, by_value=True)
     pain = fields.Integer(allow_none=True)
     pain_area = fields.Enum(PainArea, by_value=True, allow_none=True)
+    content_id = fields.UUID(allow_none=True)
     content_title = fields.String(allow_none=True)
     created_at = fields.AwareDateTime()
     opened_at = fields.AwareDateTime()

@@ -1,10 +1,35 @@
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScrollScreen} from '../../components/ScrollScreen';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useOwnThreadId} from '../../hooks/chatQueries';
+import {ChatHeader} from './components/ChatHeader';
+import {MessageList} from './components/MessageList';
+import {ThreadComposer} from './components/ThreadComposer';
 
 export function ChatScreen() {
+  const {t} = useTranslation('chat');
+  const threadId = useOwnThreadId();
   return (
-    <ScrollScreen background="gradient">
-      <ScreenHeader title="Coach" />
-    </ScrollScreen>
+    <Screen background="gradient">
+      <ChatHeader threadId={threadId} />
+      <MessageList
+        threadId={threadId}
+        emptyState={
+          <Card>
+            <EmptyState
+              scene="coach"
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
+          </Card>
+        }>
+        <Text variant="caption" className="px-2 text-center">
+          {t('emergencyNotice')}
+        </Text>
+      </MessageList>
+      <ThreadComposer threadId={threadId} />
+    </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import {sendMessageOperation} from './chatOperations';
 import type {OutboxOperation} from './OutboxOperation';
 import {saveFitnessTestResultOperation} from './fitnessTestOperations';
 import {
@@ -10,6 +11,7 @@ export const outboxOperations = {
   saveFitnessTestResult: saveFitnessTestResultOperation,
   reportUnwell: reportUnwellOperation,
   saveSessionLog: saveSessionLogOperation,
+  sendMessage: sendMessageOperation,
 } satisfies Record<string, OutboxOperation<never>>;
 
 export type OutboxOperationName = keyof typeof outboxOperations;

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {Text} from '../../../components/Text';
+import {joinDetails} from '../../../utils/format';
+import {formatVideoDetails} from '../formatting';
+import {type DraftRow, isSwapped} from '../programmeDraft';
+
+const SEVERE_PAIN = 7;
+
+function getOrigin(row: DraftRow) {
+  if (!row.session) {
+    return 'added';
+  }
+  if (isSwapped(row)) {
+    return 'swapped';
+  }
+  return row.session.source === 'coach' ? 'coach' : null;
+}
+
+/** The member's ratings of a session, or else its length, discipline and origin. */
+export function SessionDetails({row}: {row: DraftRow}) {
+  const {t} = useTranslation('coach');
+  const {effort = null, pain = null} = row.session ?? {};
+  const origin = getOrigin(row);
+
+  if (effort !== null || pain !== null) {
+    const isSevere = pain !== null && pain >= SEVERE_PAIN;
+    return (
+      <Text
+        variant="label"
+        weight={isSevere ? 'semibold' : 'regular'}
+        color={isSevere ? 'danger' : 'textSecondary'}>
+        {joinDetails(
+          effort !== null && t('rating.effort', {effort}),
+          pain !== null && t('rating.pain', {pain}),
+        )}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Text variant="label" color="textSecondary">
+        {formatVideoDetails(row.video)}
+      </Text>
+      {origin && (
+        <Text variant="caption" weight="medium" color="primary">
+          {t(`programme.origin.${origin}`)}
+        </Text>
+      )}
+    </>
+  );
+}
