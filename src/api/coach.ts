@@ -1,6 +1,7 @@
 import type {Message} from './chat';
 import {apiClient} from './client';
 import type {ContentItem} from './content';
+import type {Programme} from './programme';
 import type {Schemas} from './types';
 
 export type InboxCounts = Schemas['InboxCounts'];
@@ -8,7 +9,6 @@ export type MemberFlag = Schemas['MemberFlag'];
 export type WaitingThread = Schemas['WaitingThread'];
 export type MemberSummary = Schemas['MemberSummary'];
 export type MemberDetail = Schemas['MemberDetail'];
-export type MemberProgramme = Schemas['Programme'];
 export type ProgrammeEdit = Required<Schemas['ProgrammeEdit']>;
 
 export async function fetchInboxCounts(): Promise<InboxCounts> {
@@ -50,14 +50,14 @@ export async function resolveFlag(flagId: string, note: string): Promise<void> {
 
 export async function fetchMemberProgramme(
   memberId: string,
-): Promise<MemberProgramme> {
+): Promise<Programme> {
   return (await apiClient.get(`/members/${memberId}/programme`)).data;
 }
 
 export async function editMemberProgramme(
   memberId: string,
   edit: ProgrammeEdit,
-): Promise<MemberProgramme> {
+): Promise<Programme> {
   return (await apiClient.patch(`/members/${memberId}/programme`, edit)).data;
 }
 

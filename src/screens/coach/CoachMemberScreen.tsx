@@ -11,6 +11,7 @@ import {UnsavedChangesDialog} from '../../components/UnsavedChangesDialog';
 import {useMemberQuery, useRefetchMember} from '../../hooks/coachQueries';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {RootScreenProps} from '../../navigation/types';
+import {MemberProgressSection} from '../progress/components/MemberProgressSection';
 import {HeaderAction} from './components/HeaderAction';
 import {MemberSummaryCard} from './components/MemberSummaryCard';
 import {OpenFlagBanner} from './components/OpenFlagBanner';
@@ -72,6 +73,7 @@ export function CoachMemberScreen({
           <ResolvedFlagsCard
             flags={member.flags.filter(flag => flag.resolvedAt)}
           />
+          <MemberProgressSection memberId={memberId} />
         </>
       ) : (
         <QueryFallback

@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
 import type {MemberFlag} from '../../api/coach';
-import type {ContentItem} from '../../api/content';
 import {i18n} from '../../i18n/i18n';
-import {formatDuration, formatTimeAgo, joinDetails} from '../../utils/format';
+import {formatTimeAgo, joinDetails} from '../../utils/format';
 
 const t = i18n.getFixedT(null, 'coach');
 
@@ -44,12 +43,4 @@ export function formatFollowUp({followUpAnswer}: MemberFlag): string | null {
 export function formatTimeInSentence(time: string): string {
   const text = formatTimeAgo(time);
   return text[0].toLowerCase() + text.slice(1);
-}
-
-/** "10 min • Breathing" */
-export function formatVideoDetails(video: ContentItem): string {
-  return joinDetails(
-    formatDuration(video.durationSec ?? 0),
-    video.disciplineId && i18n.t(`disciplines.${video.disciplineId}`),
-  );
 }

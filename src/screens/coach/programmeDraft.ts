@@ -1,20 +1,21 @@
-import type {MemberProgramme, ProgrammeEdit} from '../../api/coach';
+import type {ProgrammeEdit} from '../../api/coach';
 import type {ContentItem} from '../../api/content';
+import type {PlannedSession, Programme} from '../../api/programme';
 
 export interface DraftRow {
   id: string;
   /** The stored session, or null for a row that the coach has added. */
-  session: MemberProgramme['sessions'][number] | null;
+  session: PlannedSession | null;
   video: ContentItem;
 }
 
 /** A coach's unsaved version of the week, with the programme that it started from. */
 export interface ProgrammeDraft {
-  base: MemberProgramme;
+  base: Programme;
   rows: DraftRow[];
 }
 
-export function createDraft(base: MemberProgramme): ProgrammeDraft {
+export function createDraft(base: Programme): ProgrammeDraft {
   const rows = base.sessions.map(session => ({
     id: session.id,
     session,
@@ -53,7 +54,7 @@ export function hasChanges(draft: ProgrammeDraft): boolean {
 /** Moves the draft onto `latest`, dropping the changes to sessions that are no longer planned. */
 export function rebaseDraft(
   draft: ProgrammeDraft,
-  latest: MemberProgramme,
+  latest: Programme,
 ): ProgrammeDraft {
   const {removals} = createEdit(draft);
   const swappedRows = draft.rows.filter(isSwapped);
@@ -65,6 +66,9 @@ export function rebaseDraft(
         ? {...row, video: swappedRow.video}
         : row;
     });
-  const addedRows = draft.rows.filter(row => !row.session);
+  // A save whose response was lost has already stored its additions.
+  const addedRows = draft.rows.filter(
+    row => !row.session && !storedRows.some(({video}) => video.id === row.video.id),
+  );
   return {base: latest, rows: [...storedRows, ...addedRows]};
 }

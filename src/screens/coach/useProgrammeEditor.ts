@@ -33,7 +33,7 @@ export function useProgrammeEditor(memberId: string) {
   }
 
   function updateRows(update: (rows: DraftRow[]) => DraftRow[]): void {
-    if (draft) {
+    if (draft && !mutation.isPending) {
       replaceDraft({...draft, rows: update(draft.rows)});
     }
   }

@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
+import {SessionStatusBadge} from '../../../components/SessionStatusBadge';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../themes/useTheme';
 import {type DraftRow, isEditable} from '../programmeDraft';
@@ -18,7 +17,6 @@ interface ProgrammeEditorRowProps {
 export function ProgrammeEditorRow({row, number, onSwap}: ProgrammeEditorRowProps) {
   const {t} = useTranslation('coach');
   const {isLargeText} = useTheme();
-  const status = row.session?.status;
   return (
     <View className={isLargeText ? 'items-start gap-2' : 'flex-row items-center gap-3'}>
       {!isLargeText && (
@@ -33,13 +31,8 @@ export function ProgrammeEditorRow({row, number, onSwap}: ProgrammeEditorRowProp
         <SessionDetails row={row} />
       </View>
       <View className="max-w-full">
-        {status === 'done' && (
-          <Badge tone="success" icon={Check} label={t('programme.done')} />
-        )}
-        {status === 'skipped' && (
-          <Badge tone="warning" label={t('programme.skipped')} />
-        )}
-        {isEditable(row) && (
+        {row.session && !isEditable(row) ? (
+<SessionStatusBadge status={row.session.status} />) : (
           <Button
             isSmall
             variant="soft"

@@ -7,7 +7,7 @@ import {ContentImage} from '../../../components/ContentImage';
 import {SelectionMark} from '../../../components/SelectionMark';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../themes/useTheme';
-import {formatVideoDetails} from '../formatting';
+import {formatSessionDetails} from '../../../utils/programme';
 
 interface SafeVideoRowProps {
   video: ContentItem;
@@ -38,7 +38,7 @@ export function SafeVideoRow({
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong">{video.title}</Text>
         <Text variant="label" color="textSecondary">
-          {formatVideoDetails(video)}
+          {formatSessionDetails(video)}
         </Text>
         {isPlanned && <Badge label={t('picker.planned')} />}
         {hasRaisedFlag && (

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../utils/format';
-import {formatVideoDetails} from '../formatting';
+import {MIN_FLAGGED_PAIN} from '../../../utils/pain';
+import {formatSessionDetails} from '../../../utils/programme';
 import {type DraftRow, isSwapped} from '../programmeDraft';
 
-const SEVERE_PAIN = 7;
 
 function getOrigin(row: DraftRow) {
   if (!row.session) {
@@ -23,7 +23,7 @@ export function SessionDetails({row}: {row: DraftRow}) {
   const origin = getOrigin(row);
 
   if (effort !== null || pain !== null) {
-    const isSevere = pain !== null && pain >= SEVERE_PAIN;
+    const isSevere = pain !== null && pain >= MIN_FLAGGED_PAIN;
     return (
       <Text
         variant="label"
@@ -39,7 +39,7 @@ export function SessionDetails({row}: {row: DraftRow}) {
   return (
     <>
       <Text variant="label" color="textSecondary">
-        {formatVideoDetails(row.video)}
+        {formatSessionDetails(row.video)}
       </Text>
       {origin && (
         <Text variant="caption" weight="medium" color="primary">

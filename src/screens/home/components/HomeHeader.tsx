@@ -6,6 +6,7 @@ import {Pressable, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {useUnreadCount} from '../../../hooks/chatQueries';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {getFirstName} from '../../../utils/text';
 
@@ -21,6 +22,7 @@ export function HomeHeader() {
   const {t} = useTranslation('home');
   const navigation = useNavigation();
   const {displayName} = useCurrentUser();
+  const unreadCount = useUnreadCount();
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2">
       <View className="max-w-full pl-1">
@@ -31,6 +33,7 @@ export function HomeHeader() {
         <IconButton
           icon={MessageCircle}
           accessibilityLabel={t('messages')}
+          count={unreadCount}
           onPress={() => navigation.navigate('Tabs', {screen: 'Coach'})}
         />
         <Pressable
