@@ -28,7 +28,11 @@ function CoachTabs() {
     <Tab.Navigator
       screenOptions={{headerShown: false}}
       tabBar={props => <FloatingTabBar {...props} icons={icons} />}>
-      <Tab.Screen name="Inbox" component={InboxScreen} options={{tabBarBadge: inboxCount}} />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{tabBarBadge: inboxCount}}
+      />
       <Tab.Screen name="Members" component={MembersScreen} />
       <Tab.Screen name="Moderation" component={ModerationScreen} />
       <Tab.Screen name="Account" component={SettingsScreen} />

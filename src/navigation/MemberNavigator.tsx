@@ -47,7 +47,11 @@ function MemberTabs() {
       <Tab.Screen name="Library" component={LibraryNavigator} />
       <Tab.Screen name="Spaces" component={SpacesNavigator} />
       <Tab.Screen name="Community" component={CommunityScreen} />
-      <Tab.Screen name="Coach" component={ChatScreen} options={{tabBarBadge: unreadCount}} />
+      <Tab.Screen
+        name="Coach"
+        component={ChatScreen}
+        options={{tabBarBadge: unreadCount}}
+      />
     </Tab.Navigator>
   );
 }

@@ -64,7 +64,7 @@ export function InboxScreen() {
           threads ? (
             <Card>
               <EmptyState
-                scene="empty-inbox"
+                scene="emptyInbox"
                 title={t('inbox.empty.title')}
                 message={t('inbox.empty.message')}
               />

@@ -43,7 +43,10 @@ export function MembersScreen() {
         )}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
-            <ScreenHeader title={t('members.title')} subtitle={t('members.subtitle')} />
+            <ScreenHeader
+              title={t('members.title')}
+              subtitle={t('members.subtitle')}
+            />
             <SearchField
               label={t('members.search')}
               value={searchText}
@@ -56,7 +59,7 @@ export function MembersScreen() {
           members ? (
             <Card>
               <EmptyState
-                scene="empty-search"
+                scene="emptySearch"
                 title={t(`${emptyKey}.title`)}
                 message={t(`${emptyKey}.message`)}
               />

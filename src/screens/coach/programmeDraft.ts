@@ -68,7 +68,8 @@ export function rebaseDraft(
     });
   // A save whose response was lost has already stored its additions.
   const addedRows = draft.rows.filter(
-    row => !row.session && !storedRows.some(({video}) => video.id === row.video.id),
+    row =>
+      !row.session && !storedRows.some(({video}) => video.id === row.video.id),
   );
   return {base: latest, rows: [...storedRows, ...addedRows]};
 }

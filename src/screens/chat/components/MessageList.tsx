@@ -21,7 +21,12 @@ import {MessageSkeleton} from './MessageSkeleton';
 import {PendingMessage} from './PendingMessage';
 import {StoredMessage} from './StoredMessage';
 
-const contentStyle = {flexGrow: 1, gap: 10, paddingHorizontal: 16, paddingVertical: 4};
+const contentStyle = {
+  flexGrow: 1,
+  gap: 10,
+  paddingHorizontal: 16,
+  paddingVertical: 4,
+};
 // In an inverted list this keeps a short conversation at the top, and the notices at the bottom.
 const noticesStyle = {flexGrow: 1};
 
@@ -94,7 +99,9 @@ export function MessageList({
 
   if (rows.length === 0) {
     return (
-      <ScrollView contentContainerStyle={contentStyle} keyboardDismissMode="on-drag">
+      <ScrollView
+        contentContainerStyle={contentStyle}
+        keyboardDismissMode="on-drag">
         {messages ? (
           emptyState
         ) : (

@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {MemberFlag} from '../../../api/coach';
 import {Text} from '../../../components/Text';
-import {formatFlagContext, formatFollowUp, formatTimeInSentence} from '../formatting';
+import {
+  formatFlagContext,
+  formatFollowUp,
+  formatTimeInSentence,
+} from '../formatting';
 
 /** Where it hurt, after which session, when, and how the member felt the next day. */
 export function FlagDetails({flag}: {flag: MemberFlag}) {

@@ -25,7 +25,11 @@ export function MemberSummaryCard({member}: {member: MemberDetail}) {
   const conditionLabels = conditions.map(id => t(`common:conditions.${id}`));
   const badgeGroups = [
     [t('member.conditions'), conditionLabels, 'primary'],
-    [t('member.goals'), profile.goals.map(id => t(`common:goals.${id}`)), 'neutral'],
+    [
+      t('member.goals'),
+      profile.goals.map(id => t(`common:goals.${id}`)),
+      'neutral',
+    ],
   ] as const;
 
   return (
@@ -54,7 +58,9 @@ export function MemberSummaryCard({member}: {member: MemberDetail}) {
       {conditions.includes('heart') && (
         <Badge
           tone={profile.medicalClearance ? 'success' : 'warning'}
-          label={t(profile.medicalClearance ? 'member.cleared' : 'member.notCleared')}
+          label={t(
+            profile.medicalClearance ? 'member.cleared' : 'member.notCleared',
+          )}
         />
       )}
     </Card>

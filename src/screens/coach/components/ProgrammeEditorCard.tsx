@@ -21,14 +21,20 @@ interface ProgrammeEditorCardProps {
   editor: ProgrammeEditor;
 }
 
-export function ProgrammeEditorCard({member, editor}: ProgrammeEditorCardProps) {
+export function ProgrammeEditorCard({
+  member,
+  editor,
+}: ProgrammeEditorCardProps) {
   const {t} = useTranslation('coach');
   // While the picker is open: the row to swap, which is absent for an addition.
   const [picker, setPicker] = useState<{row?: DraftRow} | null>(null);
   const {draft} = editor;
   if (!draft) {
     return (
-      <QueryFallback query={editor.query} errorTitle={t('programme.loadError')} />
+      <QueryFallback
+        query={editor.query}
+        errorTitle={t('programme.loadError')}
+      />
     );
   }
 

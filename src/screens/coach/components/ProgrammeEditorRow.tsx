@@ -14,11 +14,18 @@ interface ProgrammeEditorRowProps {
   onSwap(): void;
 }
 
-export function ProgrammeEditorRow({row, number, onSwap}: ProgrammeEditorRowProps) {
+export function ProgrammeEditorRow({
+  row,
+  number,
+  onSwap,
+}: ProgrammeEditorRowProps) {
   const {t} = useTranslation('coach');
   const {isLargeText} = useTheme();
   return (
-    <View className={isLargeText ? 'items-start gap-2' : 'flex-row items-center gap-3'}>
+    <View
+      className={
+        isLargeText ? 'items-start gap-2' : 'flex-row items-center gap-3'
+      }>
       {!isLargeText && (
         <View className="h-9 w-9 items-center justify-center rounded-full bg-surface-muted">
           <Text variant="label" weight="semibold">
@@ -32,13 +39,16 @@ export function ProgrammeEditorRow({row, number, onSwap}: ProgrammeEditorRowProp
       </View>
       <View className="max-w-full">
         {row.session && !isEditable(row) ? (
-<SessionStatusBadge status={row.session.status} />) : (
+          <SessionStatusBadge status={row.session.status} />
+        ) : (
           <Button
             isSmall
             variant="soft"
             icon={Repeat2}
             label={t('programme.swap')}
-            accessibilityLabel={t('programme.swapLabel', {title: row.video.title})}
+            accessibilityLabel={t('programme.swapLabel', {
+              title: row.video.title,
+            })}
             onPress={onSwap}
           />
         )}

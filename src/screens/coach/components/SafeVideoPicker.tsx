@@ -72,7 +72,11 @@ export function SafeVideoPicker({
           onPress={() => onRemove(row)}
         />
       )}
-      <Button variant="text" label={t('common:actions.cancel')} onPress={onClose} />
+      <Button
+        variant="text"
+        label={t('common:actions.cancel')}
+        onPress={onClose}
+      />
     </>
   );
 
@@ -101,7 +105,9 @@ export function SafeVideoPicker({
             video={video}
             isSelected={video.id === row?.video.id}
             isPlanned={plannedVideoIds.includes(video.id)}
-            hasRaisedFlag={member.flags.some(flag => flag.contentId === video.id)}
+            hasRaisedFlag={member.flags.some(
+              flag => flag.contentId === video.id,
+            )}
             onPress={() => onSelect(video)}
           />
         ))}

@@ -5,7 +5,6 @@ import {MIN_FLAGGED_PAIN} from '../../../utils/pain';
 import {formatSessionDetails} from '../../../utils/programme';
 import {type DraftRow, isSwapped} from '../programmeDraft';
 
-
 function getOrigin(row: DraftRow) {
   if (!row.session) {
     return 'added';
