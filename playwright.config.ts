@@ -13,6 +13,7 @@ const executablePath =
 
 export default defineConfig({
   testDir: 'e2e',
+  metadata: {databaseName: env.DATABASE_NAME},
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
