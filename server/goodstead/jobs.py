@@ -1,5 +1,6 @@
 """The Celery application."""
 
+from pathlib import Path
 from typing import Any
 
 from celery import Celery, Task
@@ -9,6 +10,7 @@ from flask import Flask
 from goodstead.config import Config
 from goodstead.transactions import commit_transaction, run_after_commit
 
+TASK_MODULE_PATHS = sorted(Path(__file__).parent.glob("*/tasks.py"))
 # Periodic tasks by name, with their intervals in seconds or as crontabs.
 TASK_SCHEDULES: dict[str, Any] = {
     "media.delete_unused_media": 3600,
@@ -37,7 +39,7 @@ def create_celery(app: Flask, config: Config) -> Celery:
             "max_retries": 0,
             "socket_connect_timeout": 1,
         },
-        imports=sorted({name.rpartition(".")[0] for name in TASK_SCHEDULES}),
+        imports=[f"goodstead.{path.parent.name}.tasks" for path in TASK_MODULE_PATHS],
         task_publish_retry=False,
         task_ignore_result=True,
         worker_hijack_root_logger=False,
