@@ -94,7 +94,7 @@ export function SessionRatingScreen({
             />
           </View>
         )}
-        {!asksForArea && !log.stoppedEarly && <WellDoneMessage />}
+        {!asksForArea && !log.stoppedEarly && <WellDoneMessage contentId={log.contentId} />}
       </ScrollView>
       <Footer>
         {hasAnswer ? (

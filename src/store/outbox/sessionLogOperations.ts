@@ -1,26 +1,21 @@
-import type {QueryClient} from '@tanstack/react-query';
 import {
   reportUnwell,
   saveSessionLog,
   type SessionLogInput,
   type UnwellReport,
 } from '../../api/sessionLogs';
+import {applySessionLog, programmeKeys} from '../../hooks/programmeQueries';
+import {progressKeys} from '../../hooks/progressQueries';
 import type {OutboxOperation} from './OutboxOperation';
-
-/** The entry stays in the outbox until this resolves, so a done row never reverts in between. */
-async function refetchDependentQueries(queryClient: QueryClient) {
-  await Promise.all(
-    ['programme', 'progress'].map(topic =>
-      queryClient.invalidateQueries({queryKey: [topic]}),
-    ),
-  );
-}
 
 export const saveSessionLogOperation: OutboxOperation<SessionLogInput> = {
   queue: 'sessionLogs',
   async send(log, {queryClient}) {
-    await saveSessionLog(log);
-    await refetchDependentQueries(queryClient);
+    const savedLog = await saveSessionLog(log);
+    await Promise.all([
+      applySessionLog(queryClient, savedLog),
+      queryClient.invalidateQueries({queryKey: progressKeys.all}),
+    ]);
   },
 };
 
@@ -28,6 +23,9 @@ export const reportUnwellOperation: OutboxOperation<UnwellReport> = {
   queue: 'sessionLogs',
   async send(report, {queryClient}) {
     await reportUnwell(report);
-    await refetchDependentQueries(queryClient);
+    await Promise.all([
+      queryClient.invalidateQueries({queryKey: programmeKeys.all}),
+      queryClient.invalidateQueries({queryKey: progressKeys.all}),
+    ]);
   },
 };

@@ -8,7 +8,7 @@ import type {ContentItem} from '../../../api/content';
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
-import {formatDuration, joinDetails} from '../../../utils/format';
+import {formatSessionDetails} from '../../../utils/programme';
 
 interface PlayerHeaderProps {
   content: ContentItem | undefined;
@@ -16,7 +16,7 @@ interface PlayerHeaderProps {
 }
 
 export function PlayerHeader({content, isDone}: PlayerHeaderProps) {
-  const {t} = useTranslation(['player', 'common']);
+  const {t} = useTranslation('player');
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
   return (
@@ -37,11 +37,7 @@ export function PlayerHeader({content, isDone}: PlayerHeaderProps) {
             <Badge label={t('rating.doneTitle')} tone="success" icon={Check} />
           ) : (
             <Text variant="label" color="textSecondary" maxScale={1.2}>
-              {joinDetails(
-                formatDuration(content.durationSec ?? 0),
-                content.disciplineId &&
-                  t(`common:disciplines.${content.disciplineId}`),
-              )}
+              {formatSessionDetails(content)}
             </Text>
           )}
         </View>
