@@ -1,7 +1,9 @@
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {UnsentSessionBanner} from '../../components/UnsentSessionBanner';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useProgrammeQuery} from '../../hooks/programmeQueries';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
+import {FitnessCheckOffer} from '../progress/components/FitnessCheckOffer';
 import {HomeHeader} from './components/HomeHeader';
 import {ProgrammeCards} from './components/ProgrammeCards';
 
@@ -14,7 +16,9 @@ export function HomeScreen() {
   return (
     <ScrollScreen background="gradient" {...refresh}>
       <HomeHeader />
+      <UnsentSessionBanner />
       <ProgrammeCards />
+      <FitnessCheckOffer />
     </ScrollScreen>
   );
 }
