@@ -179,7 +179,9 @@ describe('cost of a playback tick', () => {
 
     const propsAfter = await getProps();
     expect(screen.getByText('0:12')).toBeOnTheScreen();
-    expect(propsAfter.map((props, index) => props === propsBefore[index])).toEqual([true, true, true]);
+    expect(
+      propsAfter.map((props, index) => props === propsBefore[index]),
+    ).toEqual([true, true, true]);
   });
 
   test('storage is written once for five seconds of playback', async () => {
@@ -230,16 +232,19 @@ describe('recovery', () => {
   test.each([
     ['onBuffer', {isBuffering: true}],
     ['onError', {error: {}}],
-  ])('playback resumes by itself on reconnect after %s', async (name, payload) => {
-    await renderPlayer();
-    await playVideo(0, 50);
-    await setConnected(false);
-    await emitVideoEvent(name, payload);
+  ])(
+    'playback resumes by itself on reconnect after %s',
+    async (name, payload) => {
+      await renderPlayer();
+      await playVideo(0, 50);
+      await setConnected(false);
+      await emitVideoEvent(name, payload);
 
-    await setConnected(true);
+      await setConnected(true);
 
-    await waitForVideoProps({source: createSource(2, 50), paused: false});
-  });
+      await waitForVideoProps({source: createSource(2, 50), paused: false});
+    },
+  );
 
   test('a seek after the signature expired renews the URL at the new position', async () => {
     await renderPlayer();

@@ -94,7 +94,9 @@ export function SessionRatingScreen({
             />
           </View>
         )}
-        {!asksForArea && !log.stoppedEarly && <WellDoneMessage contentId={log.contentId} />}
+        {!asksForArea && !log.stoppedEarly && (
+          <WellDoneMessage contentId={log.contentId} />
+        )}
       </ScrollView>
       <Footer>
         {hasAnswer ? (

@@ -216,7 +216,9 @@ describe('I feel unwell', () => {
 
     await pressButton('I feel unwell');
 
-    expect(await screen.findByText(/coach when you reconnect/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/coach when you reconnect/),
+    ).toBeOnTheScreen();
   });
 
   test('End session leaves without another question', async () => {
@@ -278,14 +280,17 @@ describe('rating', () => {
   test.each([
     [true, /We’ll tell your coach, who will reply/],
     [false, /we’ll tell your coach when you reconnect/],
-  ])('pain of 7 shows the notice (online: %s)', async (isOnline, expectedText) => {
-    await renderRating();
-    await setConnected(isOnline);
+  ])(
+    'pain of 7 shows the notice (online: %s)',
+    async (isOnline, expectedText) => {
+      await renderRating();
+      await setConnected(isOnline);
 
-    await chooseOption('7 out of 10, Severe');
+      await chooseOption('7 out of 10, Severe');
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   test('it can be skipped', async () => {
     await renderRating();

@@ -59,7 +59,9 @@ test('the chair stand is saved with the chosen table before the stances', async 
   await screen.findByRole('radio', {name: 'With men', checked: true});
   await pressButton('Save and continue');
 
-  await waitForResults([{kind: 'chair-stand', score: 11, referenceTable: 'men'}]);
+  await waitForResults([
+    {kind: 'chair-stand', score: 11, referenceTable: 'men'},
+  ]);
 });
 
 test('no table is offered outside its ages', async () => {

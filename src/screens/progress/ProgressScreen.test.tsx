@@ -58,21 +58,27 @@ test('a week without a rating is not read as no pain', async () => {
 test.each([
   [3, 'Balance: 2 of 3 days this week.'],
   [null, 'Balance: 2 days this week.'],
-])('balance days with a recommendation of %s', async (recommendedDayCount, name) => {
-  await renderProgress({balance: {dayCount: 2, recommendedDayCount}});
+])(
+  'balance days with a recommendation of %s',
+  async (recommendedDayCount, name) => {
+    await renderProgress({balance: {dayCount: 2, recommendedDayCount}});
 
-  expect(screen.getByRole('img', {name})).toBeOnTheScreen();
-});
+    expect(screen.getByRole('img', {name})).toBeOnTheScreen();
+  },
+);
 
 test.each([
   [10, /the programme favours strength/],
   [11, /average or better/],
-])('%d stands are compared with a threshold of 11', async (score, expectedText) => {
-  await renderResults({score, referenceTable: 'women', threshold: 11});
+])(
+  '%d stands are compared with a threshold of 11',
+  async (score, expectedText) => {
+    await renderResults({score, referenceTable: 'women', threshold: 11});
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.getByText(/STEADI/)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText(/STEADI/)).toBeOnTheScreen();
+  },
+);
 
 test('without a table, the chair stand shows only the member’s own trend', async () => {
   await renderResults({score: 9}, {score: 12});
@@ -92,12 +98,14 @@ test.each(['open-flag', 'uncleared-heart'])(
 );
 
 test('the history loads earlier sessions with the cursor', async () => {
-  apiMock.onGet('/session-logs').reply(({params}) => [
-    200,
-    params.cursor === 'page-2'
-      ? {items: [createPastSession({title: 'Calm yoga'})], nextCursor: null}
-      : {items: [createPastSession()], nextCursor: 'page-2'},
-  ]);
+  apiMock
+    .onGet('/session-logs')
+    .reply(({params}) => [
+      200,
+      params.cursor === 'page-2'
+        ? {items: [createPastSession({title: 'Calm yoga'})], nextCursor: null}
+        : {items: [createPastSession()], nextCursor: 'page-2'},
+    ]);
   await renderProgress();
   await pressButton('See all sessions');
 

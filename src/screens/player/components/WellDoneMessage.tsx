@@ -13,7 +13,12 @@ export function WellDoneMessage({contentId}: {contentId: string}) {
     <View className="grow justify-center gap-2">
       <SceneImage scene="sessionComplete" height={112} />
       <Text variant="bodyStrong" className="text-center">
-        {isPlanned ? t('rating.wellDoneWithCount', {doneCount: countDoneSessions(programme.sessions), sessionCount: programme.sessions.length}) : t('rating.wellDone')}
+        {isPlanned
+          ? t('rating.wellDoneWithCount', {
+              doneCount: countDoneSessions(programme.sessions),
+              sessionCount: programme.sessions.length,
+            })
+          : t('rating.wellDone')}
       </Text>
     </View>
   );
