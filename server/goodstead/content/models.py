@@ -1,6 +1,7 @@
 import enum
 import uuid
 from datetime import datetime
+from functools import cached_property
 
 from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, and_
 from sqlalchemy.orm import Mapped, mapped_column
@@ -13,7 +14,7 @@ class Level(enum.StrEnum):
     INTERMEDIATE = "intermediate"
     ACTIVE = "active"
 
-    @property
+    @cached_property
     def rank(self) -> int:
         return list(Level).index(self)
 

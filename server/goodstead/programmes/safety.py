@@ -61,6 +61,10 @@ class Member:
         return areas - {PainArea.OTHER}
 
     @cached_property
+    def effective_conditions(self) -> set[str]:
+        return {*self.conditions, *self.painful_areas}
+
+    @cached_property
     def flagged_video_ids(self) -> set[uuid.UUID | None]:
         return {flag.content_id for flag in self.flags}
 
@@ -82,7 +86,7 @@ def is_safe(video: Video, member: Member) -> bool:
         video.is_published
         and not video.floor_work
         and video.level.rank <= member.max_level.rank
-        and {*member.conditions, *member.painful_areas}.isdisjoint(video.contraindications)
+        and member.effective_conditions.isdisjoint(video.contraindications)
         and video.discipline_id not in member.painful_areas
         and video.id not in member.flagged_video_ids
     )
@@ -90,7 +94,7 @@ def is_safe(video: Video, member: Member) -> bool:
 
 def is_available(video: Video, member: Member) -> bool:
     """Return whether `video` is safe and can be opened. A coach's pick needs no more."""
-    return is_safe(video, member) and (member.is_subscriber or not video.premium)
+    return (member.is_subscriber or not video.premium) and is_safe(video, member)
 
 
 def is_selectable(video: Video, member: Member) -> bool:
