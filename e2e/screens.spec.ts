@@ -6,6 +6,7 @@ import {coachingScenarios} from './screens/coaching';
 import {communityScenarios} from './screens/community';
 import {editorScenarios} from './screens/editor';
 import {libraryScenarios} from './screens/library';
+import {notificationScenarios} from './screens/notifications';
 import {playerScenarios} from './screens/player';
 import {programmeScenarios} from './screens/programme';
 import {progressScenarios} from './screens/progress';
@@ -20,6 +21,7 @@ const scenariosByArea = {
   community: communityScenarios,
   editor: editorScenarios,
   library: libraryScenarios,
+  notifications: notificationScenarios,
   player: playerScenarios,
   programme: programmeScenarios,
   progress: progressScenarios,

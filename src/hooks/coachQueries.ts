@@ -45,9 +45,9 @@ export function useInboxCountsQuery() {
   });
 }
 
-export function useInboxCount(): number {
+export function useInboxCount(): number | undefined {
   const {data: counts} = useInboxCountsQuery();
-  return counts ? counts.flagCount + counts.waitingCount : 0;
+  return counts && counts.flagCount + counts.waitingCount;
 }
 
 /** The inbox's lists stay current only while their screen is focused. */

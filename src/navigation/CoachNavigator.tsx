@@ -14,6 +14,7 @@ import {sessionHistoryScreen} from './groups/progressScreens';
 import {settingsScreens} from './groups/settingsScreens';
 import {FloatingTabBar} from './components/FloatingTabBar';
 import {Stack, stackScreenOptions, Tab} from './navigators';
+import {useTabNotifications} from './useTabNotifications';
 
 const icons = {
   Inbox,
@@ -24,6 +25,7 @@ const icons = {
 
 function CoachTabs() {
   const inboxCount = useInboxCount();
+  useTabNotifications('inbox', inboxCount);
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}

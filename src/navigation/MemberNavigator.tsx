@@ -7,7 +7,8 @@ import Users from 'lucide-react-native/icons/users';
 import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
 import {useProfileSync} from '../hooks/useProfileSync';
-import {useUnreadCount} from '../hooks/chatQueries';
+import {useReminders} from '../hooks/useReminders';
+import {useOwnThreadId, useThreadQuery} from '../hooks/chatQueries';
 import {ChatScreen} from '../screens/chat/ChatScreen';
 import {CommunityScreen} from '../screens/community/CommunityScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
@@ -24,6 +25,7 @@ import {progressScreens} from './groups/progressScreens';
 import {settingsScreens} from './groups/settingsScreens';
 import {FloatingTabBar} from './components/FloatingTabBar';
 import {Stack, stackScreenOptions, Tab} from './navigators';
+import {useTabNotifications} from './useTabNotifications';
 
 const icons = {
   Home: House,
@@ -35,7 +37,8 @@ const icons = {
 };
 
 function MemberTabs() {
-  const unreadCount = useUnreadCount();
+  const unreadCount = useThreadQuery(useOwnThreadId()).data?.unreadCount;
+  useTabNotifications('chat', unreadCount);
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}
@@ -58,6 +61,7 @@ function MemberTabs() {
 
 export function MemberNavigator() {
   useProfileSync();
+  useReminders();
   return (
     <AudioProvider>
       <Stack.Navigator screenOptions={stackScreenOptions}>

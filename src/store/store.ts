@@ -18,6 +18,7 @@ import {authSessionSlice, userDataCleared} from './authSessionSlice';
 import {downloadsSlice} from './downloadsSlice';
 import {onboardingDraftSlice} from './onboardingDraftSlice';
 import {messageDraftsSlice} from './messageDraftsSlice';
+import {notificationsSlice} from './notificationsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {programmeSlice} from './programmeSlice';
@@ -31,6 +32,7 @@ const sliceReducer = combineSlices(
   downloadsSlice,
   onboardingDraftSlice,
   messageDraftsSlice,
+  notificationsSlice,
   outboxSlice,
   preferencesSlice,
   programmeSlice,

@@ -1,5 +1,13 @@
+import {NotificationSettingsScreen} from '../../screens/notifications/NotificationSettingsScreen';
+import {Stack} from '../navigators';
+
 export type NotificationParamList = {
   NotificationSettings: undefined;
 };
 
-export const notificationScreens = <></>;
+export const notificationScreens = (
+  <Stack.Screen
+    name="NotificationSettings"
+    component={NotificationSettingsScreen}
+  />
+);

@@ -4,6 +4,7 @@ import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useProgrammeQuery} from '../../hooks/programmeQueries';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import {FitnessCheckOffer} from '../progress/components/FitnessCheckOffer';
+import {NotificationPrompt} from '../notifications/components/NotificationPrompt';
 import {HomeHeader} from './components/HomeHeader';
 import {ProgrammeCards} from './components/ProgrammeCards';
 
@@ -19,6 +20,7 @@ export function HomeScreen() {
       <UnsentSessionBanner />
       <ProgrammeCards />
       <FitnessCheckOffer />
+      <NotificationPrompt />
     </ScrollScreen>
   );
 }

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
-import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Download from 'lucide-react-native/icons/download';
@@ -20,6 +19,7 @@ import {SettingsRow} from '../../components/SettingsRow';
 import {SignOutDialog} from '../../components/SignOutDialog';
 import {Text} from '../../components/Text';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {NotificationsRow} from '../notifications/components/NotificationsRow';
 import {AccountSummary} from './components/AccountSummary';
 import {DisplayCard} from './components/DisplayCard';
 
@@ -58,13 +58,7 @@ export function SettingsScreen() {
           </>
         )}
         <DisplayCard />
-        {role !== 'editor' && (
-          <SettingsRow
-            icon={Bell}
-            label={t('notifications')}
-            onPress={() => navigate('NotificationSettings')}
-          />
-        )}
+        {role !== 'editor' && <NotificationsRow />}
         <SettingsRow
           icon={LifeBuoy}
           label={t('help.title')}
