@@ -1,4 +1,5 @@
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {ToolsCard} from '../../components/ToolsCard';
 import {UnsentSessionBanner} from '../../components/UnsentSessionBanner';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useProgrammeQuery} from '../../hooks/programmeQueries';
@@ -6,7 +7,9 @@ import {useManualRefresh} from '../../hooks/useManualRefresh';
 import {FitnessCheckOffer} from '../progress/components/FitnessCheckOffer';
 import {NotificationPrompt} from '../notifications/components/NotificationPrompt';
 import {HomeHeader} from './components/HomeHeader';
+import {NewContentCarousel} from './components/NewContentCarousel';
 import {ProgrammeCards} from './components/ProgrammeCards';
+import {RoutineCard} from './components/RoutineCard';
 
 export function HomeScreen() {
   const programmeQuery = useProgrammeQuery();
@@ -19,8 +22,11 @@ export function HomeScreen() {
       <HomeHeader />
       <UnsentSessionBanner />
       <ProgrammeCards />
+      <RoutineCard />
       <FitnessCheckOffer />
       <NotificationPrompt />
+      <NewContentCarousel />
+      <ToolsCard />
     </ScrollScreen>
   );
 }
