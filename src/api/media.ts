@@ -1,6 +1,7 @@
+import type {AxiosRequestConfig} from 'axios';
 import type {FileUploader} from '../native/fileUploader/FileUploader';
 import type {LocalFile} from '../native/LocalFile';
-import {apiClient} from './client';
+import {apiClient, getTokenManager} from './client';
 import {ApiError} from './errors';
 import type {Schemas} from './types';
 
@@ -15,7 +16,7 @@ export interface UploadOptions {
   signal?: AbortSignal;
 }
 
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 const MAX_FILE_BYTES: Record<UploadKind, number> = {
   video: 8000 * MEGABYTE,
   audio: 500 * MEGABYTE,
@@ -35,24 +36,46 @@ export function assertFileSize(file: LocalFile, kind: UploadKind): void {
   }
 }
 
-/** Streams `file` from disk, with no timeout. A photo for a post has the kind `image`. */
-export async function uploadMedia(
+/** Streams `file` from disk, with no timeout. */
+async function sendFile<Result>(
   fileUploader: FileUploader,
   file: LocalFile,
-  kind: MediaKind,
-  {onProgress, signal}: UploadOptions = {},
-): Promise<MediaAsset> {
-  assertFileSize(file, kind);
+  target: Pick<AxiosRequestConfig, 'url' | 'params'>,
+  {onProgress, signal}: UploadOptions,
+): Promise<Result> {
+  // The 401 for an expired token can be lost in the same way, or arrive after the whole file.
+  if (file.sizeBytes > MAX_FILE_BYTES.image) {
+    await getTokenManager().refreshTokens();
+  }
   const response = await apiClient.request({
     ...(await fileUploader.createRequestConfig(file)),
-    method: 'post',
-    url: '/media',
-    params: {kind},
+    ...target,
     timeout: 0,
     signal,
     onUploadProgress: ({progress = 0}) => onProgress?.(progress),
   });
   return response.data;
+}
+
+/** A photo for a post has the kind `image`. */
+export async function uploadMedia(
+  fileUploader: FileUploader,
+  file: LocalFile,
+  kind: MediaKind,
+  options: UploadOptions = {},
+): Promise<MediaAsset> {
+  assertFileSize(file, kind);
+  return sendFile(fileUploader, file, {url: '/media', params: {kind}}, options);
+}
+
+/** Converts an SRT or WebVTT file to the WebVTT text that is saved with an item. */
+export async function uploadCaptions(
+  fileUploader: FileUploader,
+  file: LocalFile,
+  options: UploadOptions = {},
+): Promise<Schemas['Captions']> {
+  assertFileSize(file, 'captions');
+  return sendFile(fileUploader, file, {url: '/media/captions'}, options);
 }
 
 export async function fetchMediaAsset(key: string): Promise<MediaAsset> {

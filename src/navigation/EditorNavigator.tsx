@@ -20,7 +20,17 @@ function EditorTabs() {
       screenOptions={{headerShown: false}}
       tabBar={props => <FloatingTabBar {...props} icons={icons} />}>
       <Tab.Screen name="Content" component={ContentListScreen} />
-      <Tab.Screen name="AddContent" component={ContentListScreen} />
+      {/* This tab is never selected: it opens the form over the tabs. */}
+      <Tab.Screen
+        name="AddContent"
+        component={ContentListScreen}
+        listeners={({navigation}) => ({
+          tabPress(event) {
+            event.preventDefault();
+            navigation.getParent()?.navigate('ContentForm');
+          },
+        })}
+      />
       <Tab.Screen name="Account" component={SettingsScreen} />
     </Tab.Navigator>
   );

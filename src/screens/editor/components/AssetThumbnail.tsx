@@ -1,0 +1,13 @@
+import {Image} from 'react-native';
+import {resolveApiUrl} from '../../../api/client';
+
+export function AssetThumbnail({url}: {url: string}) {
+  return (
+    <Image
+      aria-hidden
+      source={{uri: resolveApiUrl(url)}}
+      resizeMode="cover"
+      style={{width: 85, height: 48, borderRadius: 12}}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import inputLimits from '../../../api/inputLimits.json';
+import {TextField} from '../../../components/TextField';
+import {useTheme} from '../../../themes/useTheme';
+import {countCharacters} from '../../../utils/text';
+import type {ContentFormValues} from '../contentForm';
+
+const LINE_HEIGHT = 22;
+const VERTICAL_PADDING = 24;
+const MAX_HEIGHT = 320;
+
+type FieldName = 'title' | 'summary' | 'body' | 'transcript' | 'equipment';
+
+interface FormTextFieldProps {
+  name: FieldName;
+  lineCount?: number;
+}
+
+export function FormTextField({name, lineCount = 1}: FormTextFieldProps) {
+  const {t} = useTranslation('editor');
+  const {textScale} = useTheme();
+
+  function validateText(text: string): string | true {
+    const count = countCharacters(text);
+    if (name === 'title' && count === 0) {
+      return t('fieldErrors.title');
+    }
+    // The server checks the equipment, which it receives as a list.
+    const maxLength =
+      name === 'equipment'
+        ? Infinity
+        : inputLimits.ContentInput[name].maxLength;
+    return count <= maxLength || t('fieldErrors.tooLong', {maxLength, count});
+  }
+
+  const {field, fieldState} = useController<ContentFormValues, FieldName>({
+    name,
+    rules: {validate: validateText},
+  });
+  const isMultiline = lineCount > 1;
+  const height = lineCount * LINE_HEIGHT * textScale + VERTICAL_PADDING;
+  return (
+    <TextField
+      ref={field.ref}
+      label={t(`fields.${name}`)}
+      hint={name === 'title' ? undefined : t(`hints.${name}`)}
+      value={field.value}
+      onChangeText={field.onChange}
+      error={fieldState.error?.message}
+      multiline={isMultiline}
+      style={
+        isMultiline && {
+          minHeight: Math.min(height, MAX_HEIGHT),
+          maxHeight: MAX_HEIGHT,
+        }
+      }
+    />
+  );
+}
