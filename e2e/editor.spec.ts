@@ -7,6 +7,7 @@ import {
   generateVideo,
   openNewContentForm,
 } from './support/editor';
+import {waitForPlayback} from './support/player';
 import {test} from './support/test';
 
 test('acceptance check 8: a new video appears in "New this week" and plays', async ({
@@ -35,9 +36,10 @@ test('acceptance check 8: a new video appears in "New this week" and plays', asy
   await memberPage.getByRole('button', {name: title}).click();
   await memberPage.getByRole('button', {name: 'Start', exact: true}).click();
 
-  await memberPage.waitForFunction(() => {
-    const video = document.querySelector('video');
-    return video?.currentTime > 0.5 && video.videoWidth > 0;
-  });
+  await waitForPlayback(memberPage);
+  await expect(memberPage.locator('video')).not.toHaveJSProperty(
+    'videoWidth',
+    0,
+  );
   await memberPage.context().close();
 });

@@ -30,7 +30,9 @@ MULTIPART_OVERHEAD_BYTES = 16_384
 class UploadRequest(Request):
     def _get_file_stream(self, *args: Any, **kwargs: Any) -> IO[bytes]:
         """Spool uploads on the media disk, because the system's temporary directory may be RAM."""
-        return tempfile.TemporaryFile(dir=get_config().media_directory)
+        media_directory = get_config().media_directory
+        media_directory.mkdir(parents=True, exist_ok=True)
+        return tempfile.TemporaryFile(dir=media_directory)
 
 
 def check_file_size(kind: str, size_bytes: int) -> None:

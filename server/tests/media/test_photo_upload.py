@@ -11,6 +11,7 @@ from sqlalchemy import select
 
 from goodstead.extensions import db
 from goodstead.media.models import MediaAsset
+from goodstead.media.uploads import UploadRequest
 from tests.media.files import create_image, list_media_directory, upload_file
 
 MAX_PHOTO_BYTES = 25_000_000
@@ -162,3 +163,10 @@ def test_full_disk_returns_507_and_leaves_no_asset(member_client, monkeypatch):
     assert get_error(response) == (507, "storage_full")
     assert list_media_directory() == initial_paths
     assert db.session.scalar(select(MediaAsset)) is None
+
+
+def test_full_disk_while_receiving_returns_507(member_client, monkeypatch):
+    full_file = Mock(write=Mock(side_effect=OSError(errno.ENOSPC, "full")))
+    monkeypatch.setattr(UploadRequest, "_get_file_stream", Mock(return_value=full_file))
+
+    assert get_error(upload_file(member_client, create_image())) == (507, "storage_full")

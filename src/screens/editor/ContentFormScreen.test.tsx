@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {CanceledError} from 'axios';
 import dayjs from 'dayjs';
 import {apiMock, createErrorBody} from '../../../jest/apiMock';
 import {
@@ -50,8 +51,16 @@ async function waitForSave(requestCount = 1) {
   return JSON.parse(apiMock.history.put[requestCount - 1].data);
 }
 
+/** Leaves uploads unanswered until they are aborted. */
 function stallUploads() {
-  apiMock.onPost('/media').reply(() => new Promise(() => {}));
+  apiMock
+    .onPost('/media')
+    .reply(
+      ({signal}) =>
+        new Promise((_resolve, reject) =>
+          signal.addEventListener('abort', () => reject(new CanceledError())),
+        ),
+    );
 }
 
 describe('uploading', () => {
@@ -266,11 +275,15 @@ describe('the safety check', () => {
     await pressControl('Knee', 'checkbox');
     await pressControl('Done');
 
-    expect(screen.getByRole('checkbox', {name: /except knees/})).not.toBeChecked();
+    expect(
+      screen.getByRole('checkbox', {name: /except knees/}),
+    ).not.toBeChecked();
   });
 
   test('replacing the video clears both confirmations', async () => {
-    apiMock.onPost('/media').reply(201, createMediaAsset({fileName: 'new.mp4'}));
+    apiMock
+      .onPost('/media')
+      .reply(201, createMediaAsset({fileName: 'new.mp4'}));
     await openForm(createEditorContent());
 
     await pressControl('Replace: Video');
@@ -315,7 +328,9 @@ describe('the preview', () => {
 
     await pressControl('Preview as a member');
 
-    expect(await screen.findByRole('heading', {name: 'Drink up'})).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', {name: 'Drink up'}),
+    ).toBeOnTheScreen();
   });
 
   test('plays the ready video while its replacement is processing', async () => {
