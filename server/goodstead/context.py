@@ -1,10 +1,13 @@
 """Access to the settings and external services that were passed to `create_app`."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import cast
 
 from flask import current_app
 
+from goodstead.billing.models import Store
+from goodstead.billing.verifier import PurchaseVerifier
 from goodstead.config import Config
 from goodstead.mail import Mailer
 
@@ -12,6 +15,7 @@ from goodstead.mail import Mailer
 @dataclass(frozen=True)
 class Services:
     mailer: Mailer
+    purchase_verifiers: Mapping[Store, PurchaseVerifier]
 
 
 def get_config() -> Config:

@@ -17,6 +17,7 @@ TASK_SCHEDULES: dict[str, Any] = {
     "media.process_next_asset": 30,
     "goodstead.accounts.tasks.delete_expired_credentials": crontab(minute=40),
     "goodstead.accounts.tasks.purge_deleted_accounts": crontab(minute=10),
+    "goodstead.billing.tasks.verify_due_purchases": 60,
     "goodstead.coaching.tasks.send_flag_emails": 10,
     "goodstead.coaching.tasks.send_inactivity_emails": crontab(minute=25),
     "goodstead.coaching.tasks.send_unread_reply_emails": 60,

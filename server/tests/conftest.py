@@ -6,7 +6,9 @@ from flask_migrate import upgrade
 
 from dev.config import load_dev_config
 from dev.databases import create_database_if_missing, drop_database
+from dev.purchase_verifier import FakePurchaseVerifier
 from goodstead.app import create_app
+from goodstead.billing.models import Store
 from goodstead.context import Services, get_services
 from goodstead.extensions import db, limiter
 from tests.client import IsolatedClient, create_client, enable_response_validation
@@ -25,7 +27,8 @@ def config(tmp_path_factory):
 @pytest.fixture(scope="session")
 def migrated_app(config):
     create_database_if_missing(config.database_url)
-    app = create_app(config, Services(mailer=InMemoryMailer()))
+    purchase_verifiers = dict.fromkeys(Store, FakePurchaseVerifier())
+    app = create_app(config, Services(InMemoryMailer(), purchase_verifiers))
     app.testing = True
     app.test_client_class = IsolatedClient
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)

@@ -7,8 +7,10 @@ from datetime import timedelta
 from werkzeug.security import generate_password_hash
 
 from dev.config import APP_DEV_DIRECTORY
+from dev.purchase_verifier import FakePurchaseVerifier, create_fake_receipt
 from goodstead.accounts.models import Goal, Profile, Role, User
-from goodstead.billing.models import Entitlement
+from goodstead.billing.models import Store
+from goodstead.billing.purchases import record_purchase
 from goodstead.clock import get_current_time
 from goodstead.coaching.models import Thread
 from goodstead.content.models import Level
@@ -64,6 +66,12 @@ def add_user(display_name: str, role: Role, password_hash: str) -> User:
     return user
 
 
+def add_subscription(user: User) -> None:
+    expires_at = user.created_at + timedelta(days=365)
+    receipt = create_fake_receipt("com.goodstead.app.premium.yearly", user.id, expires_at)
+    record_purchase(user.id, Store.APP_STORE, FakePurchaseVerifier().verify_receipt(receipt))
+
+
 def add_member(member: SampleMember, password_hash: str) -> User:
     user = add_user(member.display_name, Role.MEMBER, password_hash)
     user.terms_accepted_at = user.created_at
@@ -81,14 +89,7 @@ def add_member(member: SampleMember, password_hash: str) -> User:
     )
     db.session.add_all([profile, Thread(member_id=user.id)])
     if member.is_subscriber:
-        db.session.add(
-            Entitlement(
-                user_id=user.id,
-                active=True,
-                product_id="com.goodstead.app.premium.yearly",
-                expires_at=user.created_at + timedelta(days=365),
-            )
-        )
+        add_subscription(user)
     return user
 
 

@@ -2,8 +2,9 @@ import uuid
 from typing import Any
 
 from marshmallow import fields
+from sqlalchemy import select
 
-from goodstead.billing.models import Entitlement
+from goodstead.billing.models import Entitlement, Purchase
 from goodstead.extensions import db
 from goodstead.schemas import ResponseSchema
 
@@ -14,6 +15,18 @@ class ExportedEntitlementSchema(ResponseSchema):
     expires_at = fields.AwareDateTime()
 
 
+class ExportedPurchaseSchema(ExportedEntitlementSchema):
+    store = fields.String()
+    reference = fields.String()
+    will_renew = fields.Boolean()
+
+
 def export_billing_data(user_id: uuid.UUID) -> dict[str, Any]:
     entitlement = db.session.get(Entitlement, user_id)
-    return {"entitlement": ExportedEntitlementSchema().dump(entitlement) if entitlement else None}
+    purchases = db.session.scalars(
+        select(Purchase).filter_by(user_id=user_id).order_by(Purchase.expires_at)
+    ).all()
+    return {
+        "entitlement": ExportedEntitlementSchema().dump(entitlement) if entitlement else None,
+        "purchases": ExportedPurchaseSchema(many=True).dump(purchases),
+    }

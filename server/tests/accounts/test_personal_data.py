@@ -11,6 +11,7 @@ from sqlalchemy import func, select
 
 from goodstead.accounts.models import PasswordReset
 from goodstead.accounts.tasks import purge_deleted_accounts
+from goodstead.billing.models import Purchase, Store
 from goodstead.clock import get_current_time
 from goodstead.coaching.models import EmailDelivery, EmailKind, EmailPreferences, Message, Thread
 from goodstead.community.models import Block, Comment, Like, Post, Report, ReportReason, Suspension
@@ -43,6 +44,7 @@ EXPORT_KEYS_BY_TABLE = {
     "posts": "posts",
     "profiles": "profile",
     "programmes": "plannedSessions",
+    "purchases": "purchases",
     "refresh_tokens": "devices",
     "reports": "reports",
     "session_logs": "sessionLogs",
@@ -109,9 +111,23 @@ def create_community_rows(user_id, other_user_id):
     add_row(Suspension(member_id=user_id))
 
 
+def create_billing_rows(user_id):
+    add_row(
+        Purchase(
+            user_id=user_id,
+            store=Store.APP_STORE,
+            reference="Production:1000",
+            product_id="com.goodstead.app.premium.monthly",
+            active=False,
+            will_renew=False,
+        )
+    )
+
+
 def create_rows_in_every_table(user_id, other_user_id):
     add_row(PasswordReset(user_id=user_id, code_hash="hash", expires_at=get_current_time()))
     create_exercise_rows(user_id)
+    create_billing_rows(user_id)
     create_coaching_rows(user_id)
     create_community_rows(user_id, other_user_id)
 
