@@ -9,7 +9,9 @@ const env = {
 };
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || true').toString().trim();
+  execSync('command -v chromium-headless-shell || command -v chromium || true')
+    .toString()
+    .trim();
 
 export default defineConfig({
   testDir: 'e2e',

@@ -14,7 +14,8 @@ export class BrowserNotificationScheduler implements NotificationScheduler {
   private reminderTimer?: number;
 
   async hasPermission(): Promise<boolean> {
-    return Notification.permission === 'granted';
+    const {state} = await navigator.permissions.query({name: 'notifications'});
+    return state === 'granted';
   }
 
   async requestPermission(): Promise<boolean> {
