@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {useLocalDate} from '../../../hooks/useLocalDate';
 import {useTheme} from '../../../themes/useTheme';
 import {DATE_FORMAT} from '../../../utils/programme';
 
@@ -18,11 +19,12 @@ interface WeekCalendarProps {
 export function WeekCalendar({weekStart, completedDates}: WeekCalendarProps) {
   const {t} = useTranslation();
   const {isLargeText} = useTheme();
+  const today = useLocalDate();
   return (
     <View aria-hidden className="flex-row justify-between">
       {DAY_INDEXES.map(dayIndex => {
         const day = dayjs(weekStart).add(dayIndex, 'day');
-        const isToday = day.isSame(dayjs(), 'day');
+        const isToday = day.isSame(today, 'day');
         const isDone = completedDates.includes(day.format(DATE_FORMAT));
         const shortName = isToday ? t('time.today') : day.format('ddd');
         const plainClassName = isToday
