@@ -56,6 +56,7 @@ test('a visitor registers, answers the questionnaire and reaches Home', async ({
     page.getByText('3 sessions, Joan, chosen with your knees in mind.'),
   ).toBeVisible();
   await clickButton(page, 'Go to Home');
+  await clickButton(page, 'Not now');
   await expectHome(page);
 });
 

@@ -52,7 +52,7 @@ export function SettingsRow({
           </Text>
         )}
         {description && (
-          <Text variant="label" color="textSecondary" className="w-full pb-1">
+          <Text variant="label" color="textSecondary" className="w-full">
             {description}
           </Text>
         )}

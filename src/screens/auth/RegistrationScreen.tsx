@@ -6,12 +6,11 @@ import type {Schemas} from '../../api/types';
 import {Button} from '../../components/Button';
 import {CheckboxRow} from '../../components/CheckboxRow';
 import {FieldError} from '../../components/FieldError';
-import {FormTextField} from '../../components/FormTextField';
+import {DisplayNameField} from '../../components/DisplayNameField';
 import {PasswordField} from '../../components/PasswordField';
 import {RequestError} from '../../components/RequestError';
 import {useRegistrationMutation} from '../../hooks/authQueries';
 import type {RootScreenProps} from '../../navigation/types';
-import {validateDisplayName} from '../../utils/accountRules';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {openLegalPage} from '../../utils/legalPages';
 import {AuthLayout} from './components/AuthLayout';
@@ -58,15 +57,9 @@ export function RegistrationScreen({
           />
         ),
       }}>
-      <FormTextField
+      <DisplayNameField
         control={control}
         name="displayName"
-        label={t('fields.name')}
-        hint={t('fields.nameHint')}
-        validate={validateDisplayName}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('email')}
       />

@@ -15,6 +15,8 @@ import {Text} from '../../components/Text';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useTextScaleChoice} from '../../hooks/useTextScaleChoice';
 import type {RootScreenProps} from '../../navigation/types';
+import {palettes} from '../../themes/colors';
+import {useTheme} from '../../themes/useTheme';
 
 const BENEFITS = [
   {key: 'noFloorWork', icon: Armchair},
@@ -24,6 +26,7 @@ const BENEFITS = [
 
 export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
   const {t} = useTranslation(['auth', 'common', 'settings']);
+  const {isLargeText} = useTheme();
   const bottomInset = useBottomInset();
   const textScaleChoice = useTextScaleChoice();
   const [isChoosingTextSize, setIsChoosingTextSize] = useState(false);
@@ -33,7 +36,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
       <ScrollView bounces={false} contentContainerClassName="grow">
         <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pt-2">
           <View className="flex-row items-center gap-2.5">
-            <View className="rounded-scale bg-white p-1.5">
+            <View className="rounded-scale p-1.5" style={styles.logoTile}>
               <Image aria-hidden source={logo} style={styles.logo} />
             </View>
             <Text variant="heading" maxScale={1.4}>
@@ -53,11 +56,15 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
             aria-hidden
             source={sceneArtwork.welcome}
             resizeMode="contain"
-            style={styles.scene}
+            style={isLargeText ? styles.smallScene : styles.scene}
           />
         </View>
-        <View className="gap-2 rounded-t-hero bg-surface px-5 pb-4 pt-6">
-          <Text variant="display">{t('welcome.title')}</Text>
+        <View className="gap-2 rounded-t-hero bg-surface pb-4 pl-5 pr-3 pt-6">
+          <Text
+            variant={isLargeText ? 'title' : 'display'}
+            style={styles.title}>
+            {t('welcome.title')}
+          </Text>
           <Text color="textSecondary">{t('welcome.subtitle')}</Text>
           <View className="gap-2 pt-2">
             {BENEFITS.map(({key, icon}) => (
@@ -70,7 +77,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
         </View>
       </ScrollView>
       <View
-        className="gap-3 bg-surface px-4 pt-2"
+        className={`gap-3 border-border bg-surface px-4 ${isLargeText ? 'border-t pt-3' : 'pt-2'}`}
         style={{paddingBottom: Math.max(bottomInset, 16)}}>
         <Button
           label={t('createAccount')}
@@ -93,7 +100,10 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
+  logoTile: {backgroundColor: palettes.blue.light.surface},
   logo: {width: 36, height: 36},
   // The artwork has wide empty margins, which the screen's edges crop.
   scene: {width: 448, height: 252},
+  smallScene: {width: 256, height: 144},
+  title: {letterSpacing: -0.5},
 });

@@ -1,16 +1,15 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {FormTextField} from '../../components/FormTextField';
+import {DisplayNameField} from '../../components/DisplayNameField';
 import {RequestError} from '../../components/RequestError';
 import {Text} from '../../components/Text';
 import {useAccountUpdateMutation} from '../../hooks/accountQueries';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {validateDisplayName} from '../../utils/accountRules';
 import {SettingsForm} from './components/SettingsForm';
 
 export function EditNameScreen() {
-  const {t} = useTranslation(['settings', 'auth']);
+  const {t} = useTranslation('settings');
   const {displayName, email} = useCurrentUser();
   const accountUpdate = useAccountUpdateMutation();
   const {control, formState, handleSubmit} = useForm({
@@ -27,15 +26,9 @@ export function EditNameScreen() {
       errors={<RequestError error={accountUpdate.error} />}
       onSubmit={submitForm}>
       <Card>
-        <FormTextField
+        <DisplayNameField
           control={control}
           name="displayName"
-          label={t('auth:fields.name')}
-          hint={t('auth:fields.nameHint')}
-          validate={validateDisplayName}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
           returnKeyType="done"
           onSubmitEditing={() => submitForm()}
         />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {NoticeBanner} from '../../../components/NoticeBanner';
 import {Text} from '../../../components/Text';
 import {openLegalPage} from '../../../utils/legalPages';
 
@@ -15,7 +16,7 @@ export function ConsentDialog({
   onAgree,
   onCancel,
 }: ConsentDialogProps) {
-  const {t} = useTranslation('onboarding');
+  const {t} = useTranslation(['onboarding', 'common']);
   return (
     <ConfirmDialog
       isVisible={isVisible}
@@ -26,6 +27,7 @@ export function ConsentDialog({
       onConfirm={onAgree}
       onCancel={onCancel}>
       <Text color="textSecondary">{t('consent.control')}</Text>
+      <NoticeBanner message={t('common:healthNotice')} />
       <Button
         isSmall
         variant="soft"

@@ -24,7 +24,7 @@
 <ul>
   <li><strong>Apple or Google</strong> takes payments and confirms your subscription to us.</li>
   <li><strong>Bugsnag</strong> receives a report if the app crashes or cannot send something. It holds technical details of the phone, your account number and your role, and no health answers or messages.</li>
-  <li><strong>Our email provider</strong> delivers password codes and notices of unread replies. These contain no health answers or message text.</li>
+  <li><strong>Our email provider</strong> delivers password codes, notices of unread replies and reminders that you can turn off. These contain no health answers or message text.</li>
 </ul>
 
 <h2>On your phone</h2>
