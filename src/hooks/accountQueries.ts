@@ -6,6 +6,7 @@ import {
   fetchAccountExport,
   updateAccount,
 } from '../api/account';
+import type {Profile} from '../api/profile';
 import {useServices} from '../native/services';
 import {userUpdated} from '../store/authSessionSlice';
 import {signOut} from '../store/authSessionThunks';
@@ -23,7 +24,10 @@ export function useAccountUpdateMutation() {
     mutationFn: updateAccount,
     onSuccess: ({displayName}) => {
       dispatch(userUpdated({displayName}));
-      queryClient.invalidateQueries({queryKey: profileKeys.all});
+      queryClient.setQueryData<Profile>(
+        profileKeys.all,
+        profile => profile && {...profile, displayName},
+      );
     },
   });
 }

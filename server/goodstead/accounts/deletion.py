@@ -1,7 +1,7 @@
 """Account deletion, and the purge that follows it."""
 
-import shutil
 import uuid
+from functools import partial
 
 from sqlalchemy import delete, select
 
@@ -11,9 +11,9 @@ from goodstead.accounts.tokens import revoke_user_devices
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
 from goodstead.media.models import MediaAsset
-from goodstead.media.storage import get_asset_directory
+from goodstead.media.storage import remove_asset_directory
 from goodstead.realtime import get_role_room, notify_change
-from goodstead.transactions import commit_transaction
+from goodstead.transactions import commit_transaction, run_after_commit
 
 
 def delete_account(user_id: uuid.UUID) -> None:
@@ -30,10 +30,8 @@ def purge_user(user_id: uuid.UUID) -> None:
         delete(MediaAsset).where(MediaAsset.uploader_id == user_id).returning(MediaAsset.key)
     ).all()
     db.session.execute(delete(User).where(User.id == user_id))
-    # Files go before the commit, so that a failure leaves the user for the next run.
-    for directory in map(get_asset_directory, asset_keys):
-        if directory.exists():
-            shutil.rmtree(directory)
+    for key in asset_keys:
+        run_after_commit(partial(remove_asset_directory, key))
 
 
 def purge_due_users() -> None:
