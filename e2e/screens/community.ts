@@ -1,3 +1,178 @@
+import {expect, type Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
+import {createMember, seededAccounts, signInToApi} from '../support/accounts';
+import {
+  failRequests,
+  navigateTo,
+  openApp,
+  openTab,
+  setOffline,
+  stallRequests,
+  stubResponse,
+} from '../support/app';
+import {
+  choosePhoto,
+  openFeed,
+  openGuidelinesAsNewMember,
+  pressButton,
+  SAMPLE_PHOTO_PATH,
+  TEXT_FILE_NAMED_JPG,
+  writeFirstPost,
+} from '../support/community';
 import type {ScreenScenarios} from './ScreenScenario';
 
-export const communityScenarios: ScreenScenarios = {};
+const {subscriber, coach} = seededAccounts;
+const SAMPLE_TEXT = 'All the way round the reservoir';
+const DRAFT = 'Took the stairs at the station today, both flights!';
+
+async function expectText(page: Page, text: string) {
+  await expect(
+    page.getByText(text).filter({visible: true}).first(),
+  ).toBeVisible();
+}
+
+/** Leaves out the posts of parallel tests, which are newer than the seeded ones. */
+async function stubSeededFeed(page: Page, account) {
+  const reader = await signInToApi(page, account);
+  const {items} = await reader.callApi('GET', '/posts?limit=100');
+  const posts = items.slice(
+    items.findIndex(post => post.text.startsWith(SAMPLE_TEXT)),
+  );
+  await stubResponse(page, '/posts', {items: posts, nextCursor: null});
+  return posts;
+}
+
+async function openSeededFeed(page: Page) {
+  const posts = await stubSeededFeed(page, subscriber);
+  await openFeed(page, subscriber);
+  await expectText(page, SAMPLE_TEXT);
+  return posts;
+}
+
+async function openModeration(page: Page) {
+  await openApp(page, coach);
+  await openTab(page, 'Moderation');
+}
+
+export const communityScenarios: ScreenScenarios = {
+  async feed(page) {
+    await openSeededFeed(page);
+  },
+  async 'feed-loading'(page) {
+    await stallRequests(page, '/posts');
+    await openFeed(page, subscriber);
+    await expectText(page, 'Loading');
+  },
+  async 'feed-empty'(page) {
+    await stubResponse(page, '/posts', {items: [], nextCursor: null});
+    await openFeed(page, subscriber);
+    await expectText(page, 'Be the first to say hello.');
+  },
+  async 'feed-error'(page) {
+    await failRequests(page, '/posts');
+    await openFeed(page, subscriber);
+    await expectText(page, 'We couldn’t load the community');
+  },
+  async 'feed-offline'(page) {
+    await openSeededFeed(page);
+    await setOffline(page, true);
+    await pressButton(page, 'New post');
+    await page.getByLabel('What would you like to share?').fill(DRAFT);
+    await pressButton(page, 'Post');
+    await expectText(page, 'Sending');
+  },
+  async 'feed-new-posts'(page) {
+    const posts = await openSeededFeed(page);
+    await stubResponse(page, '/posts', {
+      items: [{...posts[0], id: 'new'}, ...posts],
+      nextCursor: null,
+    });
+    await openTab(page, 'Home');
+    await openTab(page, 'Community');
+    await expectText(page, 'Show new posts');
+  },
+  async 'feed-refused-photo'(page) {
+    await writeFirstPost(page, DRAFT);
+    await choosePhoto(page, TEXT_FILE_NAMED_JPG);
+    await pressButton(page, 'Post');
+    await expectText(page, 'Not sent');
+  },
+  async 'feed-restricted'(page) {
+    const [post] = await stubSeededFeed(page, subscriber);
+    await stubResponse(page, '/posts', {
+      items: [{...post, status: 'hidden'}],
+      nextCursor: null,
+    });
+    await stubResponse(page, '/posting-status', {
+      hasPosted: true,
+      isSuspended: true,
+      postIdsUnderReview: [post.id],
+    });
+    await openFeed(page, subscriber);
+    await expectText(page, 'Your posting is paused.');
+    await expectText(page, 'only you can see it');
+  },
+  async report(page) {
+    await openSeededFeed(page);
+    await pressButton(page, 'Report post by David O.');
+    await page.getByRole('radio', {name: 'Unsafe advice'}).click();
+  },
+  async post(page) {
+    await openSeededFeed(page);
+    await page.getByRole('button', {name: '2 comments'}).first().click();
+    await expectText(page, 'It’s the little things');
+  },
+  async 'post-gone'(page) {
+    await openApp(page, subscriber);
+    await navigateTo(page, 'Post', {postId: randomUUID()});
+    await expectText(page, 'This post is no longer here');
+  },
+  async photo(page) {
+    await openSeededFeed(page);
+    await page.getByRole('button', {name: 'Open the photo'}).first().click();
+    await expectText(page, 'Zoom in');
+  },
+  guidelines: openGuidelinesAsNewMember,
+  async composer(page) {
+    await writeFirstPost(page, DRAFT);
+    await choosePhoto(page, SAMPLE_PHOTO_PATH);
+  },
+  async 'blocked-members'(page) {
+    const member = await createMember(page);
+    const blockedMember = await signInToApi(page, seededAccounts.freeMember);
+    await member.callApi('PUT', `/blocks/${blockedMember.id}`);
+    await openApp(page, member);
+    await navigateTo(page, 'BlockedMembers');
+    await expectText(page, 'David O.');
+  },
+  async 'blocked-members-empty'(page) {
+    await openApp(page, subscriber);
+    await navigateTo(page, 'BlockedMembers');
+    await expectText(page, 'You haven’t blocked anyone');
+  },
+  async moderation(page) {
+    await openModeration(page);
+    await expectText(page, 'Throw away your tablets');
+  },
+  async 'moderation-empty'(page) {
+    await stubResponse(page, '/moderation/queue', {items: [], totalCount: 0});
+    await openModeration(page);
+    await expectText(page, 'Nothing has been reported');
+  },
+  async 'moderation-error'(page) {
+    await failRequests(page, '/moderation/queue');
+    await openModeration(page);
+    await expectText(page, 'We couldn’t load the reports');
+  },
+  async 'moderation-suspend'(page) {
+    await openModeration(page);
+    await pressButton(page, 'Suspend Ray T.');
+    await expectText(page, 'Suspend posting');
+  },
+  async 'coach-feed'(page) {
+    await stubSeededFeed(page, coach);
+    await openModeration(page);
+    await pressButton(page, 'Read feed');
+    await expectText(page, SAMPLE_TEXT);
+  },
+};

@@ -15,6 +15,8 @@ const variants = {
   },
   soft: {className: 'bg-primary-soft active:bg-border', color: 'primary'},
   text: {className: 'active:bg-primary-soft', color: 'primary'},
+  muted: {className: 'bg-surface-muted active:bg-border', color: 'textPrimary'},
+  quiet: {className: 'active:bg-surface-muted', color: 'textSecondary'},
   danger: {className: 'bg-danger active:opacity-80', color: 'onDanger'},
   dangerOutline: {
     className: 'border-2 border-danger bg-surface active:bg-danger-soft',

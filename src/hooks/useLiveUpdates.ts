@@ -14,6 +14,7 @@ const LIVE_TOPICS = [
   'inbox',
   'members',
   'moderation',
+  'postingStatus',
   'profile',
   'programme',
   'progress',

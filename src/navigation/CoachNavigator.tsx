@@ -3,6 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import {useInboxCount} from '../hooks/coachQueries';
+import {useModerationQueueQuery} from '../hooks/moderationQueries';
 import {InboxScreen} from '../screens/coach/InboxScreen';
 import {MembersScreen} from '../screens/coach/MembersScreen';
 import {ModerationScreen} from '../screens/moderation/ModerationScreen';
@@ -26,6 +27,7 @@ const icons = {
 function CoachTabs() {
   const inboxCount = useInboxCount();
   useTabNotifications('inbox', inboxCount);
+  const reportedItemCount = useModerationQueueQuery().data?.totalCount;
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}
@@ -36,7 +38,11 @@ function CoachTabs() {
         options={{tabBarBadge: inboxCount}}
       />
       <Tab.Screen name="Members" component={MembersScreen} />
-      <Tab.Screen name="Moderation" component={ModerationScreen} />
+      <Tab.Screen
+        name="Moderation"
+        component={ModerationScreen}
+        options={{tabBarBadge: reportedItemCount}}
+      />
       <Tab.Screen name="Account" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,9 +1,13 @@
+import io
+
 import pytest
+from PIL import ExifTags, Image
 from sqlalchemy import delete
 
 from goodstead.accounts.models import RefreshToken
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
+from goodstead.media.storage import get_asset_directory
 from tests.client import create_client
 from tests.community.factories import (
     PHOTO_BYTES,
@@ -13,6 +17,7 @@ from tests.community.factories import (
     report_by_members,
 )
 from tests.factories import create_member
+from tests.media.files import create_image, upload_file
 
 
 @pytest.fixture
@@ -29,6 +34,40 @@ def post(author):
 def photo_url(post, member_client):
     """The URL that another member received while the post was visible."""
     return member_client.get(f"/posts/{post.id}").json["photo"]["url"]
+
+
+def post_and_download(client, image_data):
+    image_key = upload_file(client, image_data).json["key"]
+    photo = client.post("/posts", json=build_item_body(imageKey=image_key)).json["photo"]
+    image = Image.open(io.BytesIO(client.get(photo["url"]).data))
+    assert image.size == (photo["width"], photo["height"])
+    return image
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF"])
+def test_posted_photo_is_upright_and_has_no_location(member_client, image_format):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 0.0)}
+    landscape = create_image(image_format, Image.new("RGB", (64, 48)), exif=exif.tobytes())
+
+    image = post_and_download(member_client, landscape)
+
+    assert (image.size, dict(image.getexif())) == ((48, 64), {})
+
+
+def test_posted_transparent_png_has_white_background(member_client):
+    png = create_image("PNG", Image.new("RGBA", (16, 16), (0, 0, 0, 0)))
+
+    assert post_and_download(member_client, png).getpixel((8, 8)) == (255, 255, 255)
+
+
+def test_deleting_post_erases_its_photo(author, post):
+    photo_directory = get_asset_directory(post.image_key)
+
+    create_client(author).delete(f"/posts/{post.id}")
+
+    assert not photo_directory.exists()
 
 
 def test_photo_loads_without_a_header_and_is_privately_cacheable(anonymous_client, photo_url):

@@ -99,3 +99,11 @@ def test_posting_status_records_first_post(member_client):
     member_client.post("/posts", json=build_item_body())
 
     assert member_client.get("/posting-status").json["hasPosted"]
+
+
+def test_posts_and_comments_share_a_limit_of_60_a_minute(member_client):
+    comments_path = f"/posts/{PostFactory().id}/comments"
+    for _ in range(60):
+        member_client.post(comments_path, json=build_item_body())
+
+    assert member_client.post("/posts", json=build_item_body()).status_code == 429

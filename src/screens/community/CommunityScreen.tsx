@@ -1,10 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScrollScreen} from '../../components/ScrollScreen';
+import {usePostingStatusQuery} from '../../hooks/communityQueries';
+import {Feed} from './components/Feed';
 
 export function CommunityScreen() {
+  const {t} = useTranslation('community');
+  const navigation = useNavigation();
+  const canPost = !usePostingStatusQuery().data?.isSuspended;
+
+  function renderComposeButton(label: string) {
+    return (
+      canPost && (
+        <Button
+          icon={Pencil}
+          label={label}
+          onPress={() => navigation.navigate('NewPost')}
+        />
+      )
+    );
+  }
+
   return (
-    <ScrollScreen background="gradient">
-      <ScreenHeader title="Community" />
-    </ScrollScreen>
+    <Screen background="gradient">
+      <Feed
+        header={
+          <ScreenHeader
+            title={t('feed.title')}
+            subtitle={t('feed.subtitle')}
+            action={renderComposeButton(t('feed.newPost'))}
+          />
+        }
+        emptyAction={renderComposeButton(t('feed.emptyAction'))}
+      />
+    </Screen>
   );
 }

@@ -1,4 +1,8 @@
 import {sendMessageOperation} from './chatOperations';
+import {
+  createCommentOperation,
+  createPostOperation,
+} from './communityOperations';
 import type {OutboxOperation} from './OutboxOperation';
 import {saveFitnessTestResultOperation} from './fitnessTestOperations';
 import {
@@ -8,6 +12,8 @@ import {
 
 /** Every write that works offline. The keys are persisted, so renaming one needs a migration. */
 export const outboxOperations = {
+  createComment: createCommentOperation,
+  createPost: createPostOperation,
   saveFitnessTestResult: saveFitnessTestResultOperation,
   reportUnwell: reportUnwellOperation,
   saveSessionLog: saveSessionLogOperation,

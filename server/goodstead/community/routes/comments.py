@@ -13,6 +13,7 @@ from goodstead.community.schemas import (
     ReportInputSchema,
 )
 from goodstead.pagination import Cursor, Page, PageQuerySchema
+from goodstead.write_limit import limit_writes
 
 blueprint = Blueprint("comments", __name__)
 
@@ -27,6 +28,7 @@ def list_comments(post_id: uuid.UUID, cursor: Cursor | None, limit: int) -> Page
 
 @blueprint.post("/posts/<uuid:post_id>/comments")
 @require_role(Role.MEMBER, Role.COACH)
+@limit_writes
 @blueprint.arguments(CommentInputSchema)
 @blueprint.response(201, CommentSchema)
 def create_comment(post_id: uuid.UUID, id: uuid.UUID, text: str) -> dict[str, Any]:
@@ -42,6 +44,7 @@ def delete_comment(comment_id: uuid.UUID) -> None:
 
 @blueprint.post("/comments/<uuid:comment_id>/report")
 @require_role(Role.MEMBER)
+@limit_writes
 @blueprint.arguments(ReportInputSchema)
 @blueprint.response(204)
 def report_comment(comment_id: uuid.UUID, reason: ReportReason) -> None:

@@ -16,6 +16,7 @@ from goodstead.community.schemas import (
     ReportInputSchema,
 )
 from goodstead.pagination import Cursor, Page, PageQuerySchema
+from goodstead.write_limit import limit_writes
 
 blueprint = Blueprint("posts", __name__)
 
@@ -30,6 +31,7 @@ def list_posts(cursor: Cursor | None, limit: int) -> Page[dict[str, Any]]:
 
 @blueprint.post("/posts")
 @require_role(Role.MEMBER)
+@limit_writes
 @blueprint.arguments(PostInputSchema)
 @blueprint.response(201, PostSchema)
 def create_post(id: uuid.UUID, text: str, image_key: uuid.UUID | None) -> dict[str, Any]:
@@ -66,6 +68,7 @@ def unlike_post(post_id: uuid.UUID) -> dict[str, Any]:
 
 @blueprint.post("/posts/<uuid:post_id>/report")
 @require_role(Role.MEMBER)
+@limit_writes
 @blueprint.arguments(ReportInputSchema)
 @blueprint.response(204)
 def report_post(post_id: uuid.UUID, reason: ReportReason) -> None:

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Post} from '../../../api/community';
+import {AdaptiveRow} from '../../../components/AdaptiveRow';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {CommentPreview} from './CommentPreview';
+import {ItemActionButton} from './ItemActionButton';
+import {ItemHeader} from './ItemHeader';
+import {ItemStatusNotice} from './ItemStatusNotice';
+import {LikeButton} from './LikeButton';
+import {PhotoButton} from './PhotoButton';
+
+interface PostCardProps {
+  post: Post;
+  /** On the post's own screen, the comments follow the card. */
+  isOpen?: boolean;
+  onRemoved?(): void;
+}
+
+export const PostCard = memo(function PostCardView({
+  post,
+  isOpen = false,
+  onRemoved,
+}: PostCardProps) {
+  const {t} = useTranslation('community');
+  const navigation = useNavigation();
+  const {id, author, commentCount, latestComment} = post;
+  return (
+    <Card className="gap-2.5">
+      <ItemHeader author={author} createdAt={post.createdAt}>
+        <ItemActionButton
+          item={{kind: 'post', id}}
+          author={author}
+          onRemoved={onRemoved}
+        />
+      </ItemHeader>
+      <ItemStatusNotice status={post.status} />
+      <Text selectable={isOpen}>{post.text}</Text>
+      {post.photo && <PhotoButton photo={post.photo} />}
+      {post.status === 'visible' && (
+        <AdaptiveRow>
+          <LikeButton post={post} />
+          {!isOpen && (
+            <Button
+              isSmall
+              variant="muted"
+              icon={MessageSquare}
+              className="!px-2"
+              label={
+                commentCount
+                  ? t('post.commentCount', {count: commentCount})
+                  : t('post.comment')
+              }
+              onPress={() => navigation.navigate('Post', {postId: id})}
+            />
+          )}
+        </AdaptiveRow>
+      )}
+      {latestComment && !isOpen && <CommentPreview {...latestComment} />}
+    </Card>
+  );
+});
