@@ -1,4 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {v4 as generateUuid} from 'uuid';
 import type {Author, Post, PostComment} from '../src/api/community';
 import type {ReportedItem} from '../src/api/moderation';
@@ -60,8 +59,4 @@ export function mockPostingStatus(overrides = {}) {
     postIdsUnderReview: [],
     ...overrides,
   });
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }

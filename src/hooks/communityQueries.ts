@@ -31,6 +31,7 @@ import {
   removeFeedPost,
   replaceFeedPost,
 } from '../query/communityCache';
+import {cursorPagination, selectPageItems} from '../query/pagination';
 
 /** Copies the server's version of the post into the feed, or removes it if it is gone. */
 async function syncFeedPost(
@@ -68,8 +69,8 @@ export function usePostQuery(postId: string) {
   });
 }
 
-function selectOldestFirst({pages}: InfiniteData<CommentPage>): PostComment[] {
-  return pages.flatMap(page => page.items).reverse();
+function selectOldestFirst(data: InfiniteData<CommentPage>): PostComment[] {
+  return selectPageItems(data).reverse();
 }
 
 /** The next page holds earlier comments. */
@@ -77,8 +78,7 @@ export function useCommentsQuery(postId: string) {
   return useInfiniteQuery({
     queryKey: communityKeys.comments(postId),
     queryFn: ({pageParam}) => fetchComments(postId, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    ...cursorPagination,
     select: selectOldestFirst,
     staleTime: 0,
   });

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../jest/accountActions';
 import {apiMock} from '../../../jest/apiMock';
 import {
   createAuthor,
   createPost,
   mockFirstPage,
   mockPostingStatus,
-  pressButton,
 } from '../../../jest/communityFactories';
 import {createUser} from '../../../jest/factories';
 import {FakeSocket} from '../../../jest/fakes/FakeSocket';

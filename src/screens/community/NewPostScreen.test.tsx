@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../jest/accountActions';
 import {apiMock, createErrorBody} from '../../../jest/apiMock';
 import {
   createPost,
   mockFirstPage,
   mockPostingStatus,
-  pressButton,
 } from '../../../jest/communityFactories';
 import {setConnected} from '../../../jest/network';
 import {navigateTo, renderApp, startApp} from '../../../jest/renderApp';

@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from '../../../jest/accountActions';
 import {apiMock, createErrorBody} from '../../../jest/apiMock';
 import {
   createAuthor,
   createComment,
   createPost,
   mockFirstPage,
-  pressButton,
 } from '../../../jest/communityFactories';
 import {FakeSocket} from '../../../jest/fakes/FakeSocket';
 import {setConnected} from '../../../jest/network';

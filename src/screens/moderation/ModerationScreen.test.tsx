@@ -1,9 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../jest/accountActions';
 import {apiMock} from '../../../jest/apiMock';
-import {
-  createReportedItem,
-  pressButton,
-} from '../../../jest/communityFactories';
+import {createReportedItem} from '../../../jest/communityFactories';
 import {createUser} from '../../../jest/factories';
 import {navigateTo, renderApp} from '../../../jest/renderApp';
 

@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import type {Post, PostComment} from '../../../api/community';
-import {Button} from '../../../components/Button';
+import {NextPageButton} from '../../../components/NextPageButton';
 import {
   QueryFallback,
   type QueryStatus,
@@ -83,15 +83,7 @@ export function CommentList({post, postQuery}: CommentListProps) {
               {t('comments.empty')}
             </Text>
           )}
-          {query.hasNextPage && (
-            <Button
-              isSmall
-              variant="outline"
-              label={t('comments.showEarlier')}
-              isBusy={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
+          <NextPageButton query={query} label={t('comments.showEarlier')} />
         </View>
       }
       ListFooterComponent={
