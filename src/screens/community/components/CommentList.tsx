@@ -15,7 +15,7 @@ import {useCommentsQuery} from '../../../hooks/communityQueries';
 import {useContentContainerStyle} from '../../../hooks/useContentContainerStyle';
 import {useManualRefresh} from '../../../hooks/useManualRefresh';
 import {useOutboxEntries} from '../../../hooks/useOutbox';
-import {CommentCard} from './CommentCard';
+import {ItemCard} from './ItemCard';
 import {PostCard} from './PostCard';
 import {QueuedCommentCard} from './QueuedCommentCard';
 
@@ -55,7 +55,7 @@ export function CommentList({post, postQuery}: CommentListProps) {
       ref={listRef}
       data={comments}
       keyExtractor={comment => comment.id}
-      renderItem={({item}) => <CommentCard comment={item} />}
+      renderItem={({item}) => <ItemCard kind="comment" item={item} />}
       onContentSizeChange={revealQueuedComment}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -28,7 +28,7 @@ export function ItemHeader({
           </Text>
         </View>
       </View>
-      <View className="max-w-full">{children}</View>
+      {children && <View className="max-w-full">{children}</View>}
     </View>
   );
 }

@@ -5,12 +5,8 @@ import {useTranslation} from 'react-i18next';
 import type {Post} from '../../../api/community';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Text} from '../../../components/Text';
 import {CommentPreview} from './CommentPreview';
-import {ItemActionButton} from './ItemActionButton';
-import {ItemHeader} from './ItemHeader';
-import {ItemStatusNotice} from './ItemStatusNotice';
+import {ItemCard} from './ItemCard';
 import {LikeButton} from './LikeButton';
 import {PhotoButton} from './PhotoButton';
 
@@ -28,18 +24,9 @@ export const PostCard = memo(function PostCardView({
 }: PostCardProps) {
   const {t} = useTranslation('community');
   const navigation = useNavigation();
-  const {id, author, commentCount, latestComment} = post;
+  const {commentCount, latestComment} = post;
   return (
-    <Card className="gap-2.5">
-      <ItemHeader author={author} createdAt={post.createdAt}>
-        <ItemActionButton
-          item={{kind: 'post', id}}
-          author={author}
-          onRemoved={onRemoved}
-        />
-      </ItemHeader>
-      <ItemStatusNotice status={post.status} />
-      <Text selectable={isOpen}>{post.text}</Text>
+    <ItemCard kind="post" item={post} onRemoved={onRemoved}>
       {post.photo && <PhotoButton photo={post.photo} />}
       {post.status === 'visible' && (
         <AdaptiveRow>
@@ -55,12 +42,12 @@ export const PostCard = memo(function PostCardView({
                   ? t('post.commentCount', {count: commentCount})
                   : t('post.comment')
               }
-              onPress={() => navigation.navigate('Post', {postId: id})}
+              onPress={() => navigation.navigate('Post', {postId: post.id})}
             />
           )}
         </AdaptiveRow>
       )}
       {latestComment && !isOpen && <CommentPreview {...latestComment} />}
-    </Card>
+    </ItemCard>
   );
 });
