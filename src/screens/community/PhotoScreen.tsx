@@ -8,6 +8,7 @@ import {Button} from '../../components/Button';
 import {Footer} from '../../components/Footer';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import type {RootScreenProps} from '../../navigation/types';
 import {ThemeScope} from '../../themes/ThemeScope';
 
@@ -18,6 +19,7 @@ export function PhotoScreen({route}: RootScreenProps<'Photo'>) {
   const {url, width, height} = route.params.photo;
   const [viewport, setViewport] = useState({width: 0, height: 0});
   const [isZoomed, setIsZoomed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const fittedScale = Math.min(
     viewport.width / width,
     viewport.height / height,
@@ -39,18 +41,26 @@ export function PhotoScreen({route}: RootScreenProps<'Photo'>) {
               alignItems: 'center',
               justifyContent: 'center',
             }}>
-            <Image
-              accessible
-              role="img"
-              aria-label={t('photo.title')}
-              source={{uri: resolveApiUrl(url)}}
-              style={{width: width * scale, height: height * scale}}
-            />
+            {hasFailed ? (
+              <Text className="text-center" style={{maxWidth: viewport.width}}>
+                {t('photo.unavailable')}
+              </Text>
+            ) : (
+              <Image
+                accessible
+                role="img"
+                aria-label={t('photo.title')}
+                source={{uri: resolveApiUrl(url)}}
+                style={{width: width * scale, height: height * scale}}
+                onError={() => setHasFailed(true)}
+              />
+            )}
           </ScrollView>
         </ScrollView>
         <Footer>
           <Button
             variant="soft"
+            isDisabled={hasFailed}
             icon={isZoomed ? ZoomOut : ZoomIn}
             label={t(isZoomed ? 'photo.zoomOut' : 'photo.zoomIn')}
             onPress={() => setIsZoomed(!isZoomed)}
