@@ -105,7 +105,9 @@ export const programmeScenarios: ScreenScenarios = {
   async 'detail-gentler'(page) {
     await openNextSession(page);
     await page.getByRole('radio', {name: 'A bit tired'}).click();
-    await page.getByRole('button', {name: 'Swap for'}).scrollIntoViewIfNeeded();
+    await expect(page.getByRole('button', {name: 'Swap for'})).toBeInViewport({
+      ratio: 1,
+    });
   },
   async 'detail-offline'(page) {
     await openNextSession(page);

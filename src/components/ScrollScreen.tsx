@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {ComponentRef, PropsWithChildren, ReactNode, Ref} from 'react';
 import {RefreshControl, ScrollView} from 'react-native';
 import {useContentContainerStyle} from '../hooks/useContentContainerStyle';
 import {Footer} from './Footer';
@@ -9,6 +9,7 @@ interface ScrollScreenProps extends ScreenProps {
   header?: ReactNode;
   /** Buttons that stay below the scrolling content. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ComponentRef<typeof ScrollView>>;
   refreshing?: boolean;
   onRefresh?(): void;
 }
@@ -17,6 +18,7 @@ export function ScrollScreen({
   background,
   header,
   footer,
+  scrollViewRef,
   refreshing = false,
   onRefresh,
   children,
@@ -28,6 +30,7 @@ export function ScrollScreen({
     <Screen background={background}>
       {header}
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentContainerStyle}
         refreshControl={

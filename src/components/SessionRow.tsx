@@ -36,7 +36,7 @@ export function SessionRow({
           className="h-[78px] w-24 rounded-thumbnail"
         />
       )}
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" weight="medium" color="textSecondary">
             {t('session.number', {order})}

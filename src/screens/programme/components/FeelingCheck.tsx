@@ -12,7 +12,15 @@ import {
 
 const FEELINGS = ['good', 'tired', 'sore'] as const;
 
-export function FeelingCheck(props: GentlerSuggestionProps) {
+interface FeelingCheckProps extends GentlerSuggestionProps {
+  /** Called when the reply to the member's choice appears or changes size. */
+  onReplyLayout(): void;
+}
+
+export function FeelingCheck({
+  onReplyLayout,
+  ...suggestionProps
+}: FeelingCheckProps) {
   const {t} = useTranslation('programme');
   const {isLargeText} = useTheme();
   const [feeling, setFeeling] = useState<(typeof FEELINGS)[number]>();
@@ -36,11 +44,12 @@ export function FeelingCheck(props: GentlerSuggestionProps) {
       {feeling && (
         <View
           aria-live="polite"
+          onLayout={onReplyLayout}
           className="gap-2 rounded-field bg-primary-soft px-4 py-3">
           {feeling === 'good' ? (
             <Text>{t('feeling.good')}</Text>
           ) : (
-            <GentlerSuggestion {...props} />
+            <GentlerSuggestion {...suggestionProps} />
           )}
         </View>
       )}

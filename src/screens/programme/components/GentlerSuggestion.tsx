@@ -5,7 +5,6 @@ import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
 import {useGentlerAlternativeQuery} from '../../../hooks/programmeQueries';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useTheme} from '../../../themes/useTheme';
 import {formatDuration, joinDetails} from '../../../utils/format';
 import {SwapButton} from './SwapButton';
 
@@ -20,7 +19,6 @@ export function GentlerSuggestion({
   plannedSessionId,
 }: GentlerSuggestionProps) {
   const {t} = useTranslation(['programme', 'common']);
-  const {isLargeText} = useTheme();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const query = useGentlerAlternativeQuery(contentId, plannedSessionId);
@@ -76,8 +74,8 @@ export function GentlerSuggestion({
   }
   const {id, title, durationSec, posture, level} = alternative;
   return (
-    <View className={`gap-3 ${isLargeText ? '' : 'flex-row items-center'}`}>
-      <View className={isLargeText ? '' : 'flex-1'}>
+    <>
+      <View>
         <Text variant="label">{t('feeling.suggestion')}</Text>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="label" color="textSecondary">
@@ -102,6 +100,6 @@ export function GentlerSuggestion({
           onPress={() => navigation.navigate('SessionDetail', {contentId: id})}
         />
       )}
-    </View>
+    </>
   );
 }

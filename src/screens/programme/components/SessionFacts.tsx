@@ -14,6 +14,7 @@ export function SessionFacts({content}: {content: ContentItem}) {
   const {t} = useTranslation(['common', 'programme']);
   const {isLargeText} = useTheme();
   const {durationSec, level, posture, equipment, summary} = content;
+  const equipmentList = equipment.join(', ');
   const facts = [
     {
       icon: Clock,
@@ -23,7 +24,9 @@ export function SessionFacts({content}: {content: ContentItem}) {
     {icon: PersonStanding, label: t(`postures.${posture ?? 'standing'}`)},
     {
       icon: Armchair,
-      label: equipment.join(', ') || t('programme:detail.noEquipment'),
+      label:
+        equipmentList.charAt(0).toUpperCase() + equipmentList.slice(1) ||
+        t('programme:detail.noEquipment'),
     },
   ];
   return (
