@@ -66,6 +66,7 @@ const fs = {
   async writeFile(path: string, text: string) {
     files.set(path, text);
   },
+  readFile: async (path: string) => readFile(path),
   async appendFile(path: string, data: string, encoding: string) {
     files.set(
       path,

@@ -35,6 +35,14 @@ async function playPodcast(page: Page) {
 }
 
 export const libraryScenarios: ScreenScenarios = {
+  async 'home-cards'(page) {
+    await openApp(page, subscriber);
+    await expectText(page, 'Today’s routine');
+    await expectText(page, /sessions done/);
+    await getButton(page, /^Tools/).evaluate(card =>
+      card.scrollIntoView({block: 'center'}),
+    );
+  },
   async disciplines(page) {
     await openApp(page, subscriber);
     await navigateTo(page, 'Library');
@@ -78,7 +86,7 @@ export const libraryScenarios: ScreenScenarios = {
     await expectText(page, /^\d videos?/);
     await page.getByRole('switch').click();
     await setOffline(page, true);
-    await expectText(page, 'You can browse, but videos need a connection');
+    await expectText(page, 'You can browse, but not play videos');
   },
   async 'new-this-week'(page) {
     await openApp(page, freeMember);

@@ -28,6 +28,19 @@ export function selectNewContent(items: ContentItem[]): ContentItem[] {
     );
 }
 
+/** Moves the few free items to the top for a member who can open no others. */
+export function sortByAccess(
+  items: ContentItem[],
+  hasPremium: boolean,
+): ContentItem[] {
+  return hasPremium
+    ? items
+    : [
+        ...items.filter(item => !item.premium),
+        ...items.filter(item => item.premium),
+      ];
+}
+
 function isSafe(item: ContentItem, {level, conditions}: Profile): boolean {
   return (
     !item.floorWork &&

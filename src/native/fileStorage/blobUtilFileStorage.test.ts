@@ -113,6 +113,12 @@ test('written text exists afterwards', async () => {
   expect(await blobUtilFileStorage.exists('export.json')).toBe(true);
 });
 
+test('written text is read back', async () => {
+  await blobUtilFileStorage.writeText('export.json', '{}');
+
+  expect(await blobUtilFileStorage.readText('export.json')).toBe('{}');
+});
+
 test('removing a directory keeps one whose name starts the same', async () => {
   await blobUtilFileStorage.download(TOOL_URL, PATH);
   await blobUtilFileStorage.download(TOOL_URL, 'tools/12/tool.pdf');

@@ -2,8 +2,8 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ArticleBody} from '../../components/ArticleBody';
-import {Card} from '../../components/Card';
 import {ContentImage} from '../../components/ContentImage';
+import {Divider} from '../../components/Divider';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SeekBar} from '../../components/SeekBar';
@@ -27,12 +27,12 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
 
   const header = <NavigationHeader title={t('audio.title')} />;
   if (!track) {
-    return <ScrollScreen header={header} />;
+    return <ScrollScreen background="surface" header={header} />;
   }
   const {item, playback} = track;
   const {status, detail} = playback;
   return (
-    <ScrollScreen header={header}>
+    <ScrollScreen background="surface" header={header}>
       <AudioStatusNotice playback={playback} />
       <ContentImage item={item} className="aspect-video rounded-card" />
       <View className="gap-1 px-1">
@@ -43,7 +43,7 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
             : formatContentDetails(item)}
         </Text>
       </View>
-      <Card className="gap-2 pt-2">
+      <View className="gap-2 px-1 pb-2">
         <SeekBar
           timeline={playback.timeline}
           durationSec={playback.durationSec}
@@ -54,12 +54,13 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
           onTogglePaused={togglePaused}
           onSeekBy={playback.seekBy}
         />
-      </Card>
+      </View>
       {detail?.transcript ? (
-        <Card className="gap-3">
+        <View className="gap-3 px-1">
+          <Divider className="mb-1" />
           <Text variant="heading">{t('audio.transcript')}</Text>
           <ArticleBody body={detail.transcript} />
-        </Card>
+        </View>
       ) : null}
     </ScrollScreen>
   );

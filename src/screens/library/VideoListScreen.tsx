@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import Search from 'lucide-react-native/icons/search';
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import type {ContentItem} from '../../api/content';
@@ -13,12 +13,14 @@ import {SearchField} from '../../components/SearchField';
 import {SkeletonRows} from '../../components/SkeletonRows';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
 import {Text} from '../../components/Text';
+import {useHasPremium} from '../../hooks/billingQueries';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useProfileQuery} from '../../hooks/profileQueries';
 import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {LibraryStackParamList} from '../../navigation/LibraryNavigator';
 import {formatVideoDetails} from '../../utils/contentDetails';
+import {sortByAccess} from '../../utils/contentSelection';
 import {joinDetails} from '../../utils/format';
 import {NoVideosState} from './components/NoVideosState';
 import {VideoFilterBar} from './components/VideoFilterBar';
@@ -41,6 +43,8 @@ export function VideoListScreen({
   const contentContainerStyle = useContentContainerStyle({gap: 10});
   const catalogueQuery = useCatalogueQuery();
   const profileQuery = useProfileQuery();
+  const hasPremium = useHasPremium();
+  const listRef = useRef<FlatList<ContentItem>>(null);
   const refresh = useManualRefresh(catalogueQuery.refetch);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isSearchVisible, setIsSearchVisible] = useState(!disciplineId);
@@ -48,8 +52,9 @@ export function VideoListScreen({
   const {data: items} = catalogueQuery;
   const conditions = profileQuery.data?.conditions;
   const searchIndex = useMemo(
-    () => items && createSearchIndex(items, disciplineId),
-    [items, disciplineId],
+    () =>
+      items && createSearchIndex(sortByAccess(items, hasPremium), disciplineId),
+    [items, hasPremium, disciplineId],
   );
   // Without the member's conditions, the list would pass unsafe videos off as safe.
   const result = useMemo(
@@ -59,6 +64,11 @@ export function VideoListScreen({
       filterVideos(searchIndex, filters, conditions),
     [searchIndex, filters, conditions],
   );
+
+  function changeSearchText(searchText: string): void {
+    setFilters({...filters, searchText});
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
 
   const listHeader = (
     <View className="gap-3">
@@ -132,11 +142,12 @@ export function VideoListScreen({
             autoFocus
             label={t('search')}
             value={filters.searchText}
-            onChangeText={searchText => setFilters({...filters, searchText})}
+            onChangeText={changeSearchText}
           />
         </View>
       )}
       <FlatList
+        ref={listRef}
         data={result?.videos}
         renderItem={renderVideo}
         ListHeaderComponent={listHeader}

@@ -3,6 +3,7 @@ import type {Profile} from '../../api/profile';
 import {i18n} from '../../i18n/i18n';
 import {getConflictingConditions} from '../../utils/content';
 import {convertToMinutes} from '../../utils/format';
+import {normalizeSearchText} from '../../utils/text';
 
 /** Each band is named after its upper limit in minutes. The last also holds longer videos. */
 export const DURATION_BANDS = [10, 20, 30, 45] as const;
@@ -41,14 +42,6 @@ export function countVideos(items: ContentItem[]) {
   return {total: videos.length, byDiscipline};
 }
 
-/** Removes case, combining accents and apostrophes, whose shape depends on the keyboard. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-}
-
 /** Normalises once per catalogue, so that a keystroke costs only substring searches. */
 export function createSearchIndex(
   items: ContentItem[],
@@ -63,8 +56,8 @@ export function createSearchIndex(
     )
     .map(video => ({
       video,
-      normalizedTitle: normalizeText(video.title),
-      normalizedText: normalizeText(
+      normalizedTitle: normalizeSearchText(video.title),
+      normalizedText: normalizeSearchText(
         [
           video.title,
           video.disciplineId && disciplineNames[video.disciplineId],
@@ -79,7 +72,7 @@ function searchVideos(
   searchIndex: SearchEntry[],
   searchText: string,
 ): ContentItem[] {
-  const words = normalizeText(searchText).split(/\s+/);
+  const words = normalizeSearchText(searchText).split(/\s+/);
   const hasAllWords = (text: string) =>
     words.every(word => text.includes(word));
   const matches = searchIndex.filter(entry =>

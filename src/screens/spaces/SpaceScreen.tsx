@@ -10,11 +10,13 @@ import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
 import {Text} from '../../components/Text';
+import {useHasPremium} from '../../hooks/billingQueries';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {SpacesStackParamList} from '../../navigation/SpacesNavigator';
 import {formatVideoDetails} from '../../utils/contentDetails';
+import {sortByAccess} from '../../utils/contentSelection';
 import {AudioRow} from '../audio/components/AudioRow';
 import {HealthNotice} from './components/HealthNotice';
 import {SpaceIntroduction} from './components/SpaceIntroduction';
@@ -52,11 +54,13 @@ export function SpaceScreen({
   const {t} = useTranslation(['spaces', 'common']);
   const contentContainerStyle = useContentContainerStyle({gap: 10});
   const catalogueQuery = useCatalogueQuery();
+  const hasPremium = useHasPremium();
   const refresh = useManualRefresh(catalogueQuery.refetch);
   const {data: catalogueItems} = catalogueQuery;
   const items = useMemo(
-    () => selectSpaceItems(catalogueItems ?? [], spaceId),
-    [catalogueItems, spaceId],
+    () =>
+      selectSpaceItems(sortByAccess(catalogueItems ?? [], hasPremium), spaceId),
+    [catalogueItems, hasPremium, spaceId],
   );
   const hasSeveralKinds = items.some(item => item.kind !== items[0].kind);
 

@@ -18,7 +18,7 @@ import {useAudioPlayer} from '../useAudioPlayer';
 /** Plays and pauses its item without leaving the list. */
 export function AudioRow({item}: {item: ContentItem}) {
   const {t} = useTranslation('library');
-  const {textScale} = useTheme();
+  const {isExtraLargeText, textScale} = useTheme();
   const {track, start, togglePaused} = useAudioPlayer();
   const {isLocked, openContent} = useOpenContent();
   const isOnline = useIsOnline();
@@ -43,7 +43,10 @@ export function AudioRow({item}: {item: ContentItem}) {
       <View className="shrink grow gap-1">
         <Text variant="bodyStrong">{item.title}</Text>
         <Text variant="label" color="textSecondary">
-          {joinDetails(formatContentLength(item), item.summary)}
+          {joinDetails(
+            formatContentLength(item),
+            !isExtraLargeText && item.summary,
+          )}
         </Text>
         <ContentBadges item={item}>
           {isPlaying ? (

@@ -27,7 +27,7 @@ export function NoVideosState({
       <Button
         label={t('filters.clear')}
         onPress={onClearFilters}
-        className="self-center px-10"
+        className="mx-6"
       />
     </EmptyState>
   );
