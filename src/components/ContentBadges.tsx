@@ -4,7 +4,7 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ContentItem} from '../api/content';
-import {useProfileQuery} from '../hooks/profileQueries';
+import {useContentAccess} from '../hooks/useContentAccess';
 import {useOpenContent} from '../hooks/useOpenContent';
 import {getConflictingConditions} from '../utils/content';
 import {formatConditions} from '../utils/contentDetails';
@@ -18,8 +18,8 @@ export function ContentBadges({
 }: PropsWithChildren<{item: ContentItem}>) {
   const {t} = useTranslation(['library', 'common']);
   const {isLocked} = useOpenContent();
-  const {data: profile} = useProfileQuery();
-  const conflicts = getConflictingConditions(item, profile?.conditions ?? []);
+  const {conditions} = useContentAccess();
+  const conflicts = getConflictingConditions(item, conditions);
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
       {hasNewBadge(item) && <Badge tone="new" label={t('common:badges.new')} />}

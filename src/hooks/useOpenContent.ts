@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ContentItem} from '../api/content';
 import {useAppSelector} from '../store/store';
 import {showToast} from '../utils/toast';
-import {useHasPremium} from './billingQueries';
+import {useContentAccess} from './useContentAccess';
 import {useIsOnline} from './useIsOnline';
 
 const ROUTE_NAMES = {
@@ -17,7 +17,7 @@ export function useOpenContent() {
   const {t} = useTranslation('library');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const hasPremium = useHasPremium();
+  const {hasPremium} = useContentAccess();
   const downloads = useAppSelector(state => state.downloads);
 
   /** A downloaded tool stays open whatever the entitlement's state. */

@@ -4,6 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePlay from 'lucide-react-native/icons/square-play';
 import Users from 'lucide-react-native/icons/users';
+import {ContentAccessProvider} from '../components/ContentAccessProvider';
 import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
 import {useProfileSync} from '../hooks/useProfileSync';
@@ -63,18 +64,20 @@ export function MemberNavigator() {
   useProfileSync();
   useReminders();
   return (
-    <AudioProvider>
-      <Stack.Navigator screenOptions={stackScreenOptions}>
-        <Stack.Screen name="Tabs" component={MemberTabs} />
-        {billingScreens}
-        {communityScreens}
-        {contentScreens}
-        {notificationScreens}
-        {playerScreens}
-        {programmeScreens}
-        {progressScreens}
-        {settingsScreens}
-      </Stack.Navigator>
-    </AudioProvider>
+    <ContentAccessProvider>
+      <AudioProvider>
+        <Stack.Navigator screenOptions={stackScreenOptions}>
+          <Stack.Screen name="Tabs" component={MemberTabs} />
+          {billingScreens}
+          {communityScreens}
+          {contentScreens}
+          {notificationScreens}
+          {playerScreens}
+          {programmeScreens}
+          {progressScreens}
+          {settingsScreens}
+        </Stack.Navigator>
+      </AudioProvider>
+    </ContentAccessProvider>
   );
 }
