@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {SearchField} from '../../../components/SearchField';
-import {FilterChip} from '../../library/components/FilterChip';
+import {FilterChip} from '../../../components/FilterChip';
 import {
   CONTENT_KINDS,
   type ContentFilters,

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import type {Profile} from '../../../api/profile';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {Card} from '../../../components/Card';
+import {FilterChip} from '../../../components/FilterChip';
 import {Icon} from '../../../components/Icon';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useTheme} from '../../../themes/useTheme';
 import {LEVELS} from '../../../utils/content';
 import {formatConditions} from '../../../utils/contentDetails';
 import {DURATION_BANDS, type VideoFilters} from '../videoFilters';
-import {FilterChip} from './FilterChip';
 
 interface VideoFilterBarProps {
   filters: VideoFilters;

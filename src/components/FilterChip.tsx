@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {Pressable} from 'react-native';
-import {Icon} from '../../../components/Icon';
-import {OptionSheet} from '../../../components/OptionSheet';
-import type {Option} from '../../../components/RadioGroup';
-import {Text} from '../../../components/Text';
+import {Icon} from './Icon';
+import {OptionSheet} from './OptionSheet';
+import type {Option} from './RadioGroup';
+import {Text} from './Text';
 
 interface FilterChipProps<Value> {
   title: string;
