@@ -1,4 +1,4 @@
-import {type QueryFilters, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {openSocket} from '../api/socket';
 import {useServices} from '../native/services';
@@ -20,13 +20,6 @@ const LIVE_TOPICS = [
   'progress',
 ];
 
-function createTopicFilter(topic: string): QueryFilters {
-  return {
-    queryKey: [topic],
-    predicate: query => !query.meta?.ignoreLiveUpdates,
-  };
-}
-
 /** Refetches the queries that the server reports as changed, while `userId` is signed in. */
 export function useLiveUpdates(userId: string | undefined): void {
   const {apiUrl} = useServices();
@@ -41,12 +34,14 @@ export function useLiveUpdates(userId: string | undefined): void {
       // The server does not replay the events that a closed socket missed.
       onConnect: () =>
         LIVE_TOPICS.forEach(topic =>
-          queryClient.invalidateQueries(createTopicFilter(topic), {
-            cancelRefetch: false,
-          }),
+          queryClient.invalidateQueries(
+            {queryKey: [topic]},
+            {
+              cancelRefetch: false,
+            },
+          ),
         ),
-      onChange: topic =>
-        queryClient.invalidateQueries(createTopicFilter(topic)),
+      onChange: topic => queryClient.invalidateQueries({queryKey: [topic]}),
     });
   }, [apiUrl, isOnline, queryClient, userId]);
 }

@@ -10,8 +10,6 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Keeps the query's data on the phone, for offline use and instant starts. */
       persist?: boolean;
-      /** Stops socket events and socket reconnects from refetching the query. */
-      ignoreLiveUpdates?: boolean;
     };
   }
 }

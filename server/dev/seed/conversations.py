@@ -28,7 +28,7 @@ CONVERSATIONS: dict[str, list[tuple[str, float, str]]] = {
         ("Joyce Mensah", 19, "Could I swap cardio for something quieter while my sister is staying?"),
     ],
     "David Okafor": [
-        ("David Okafor", 4.2, "Three weeks without missing a session!"),
+        ("David Okafor", 4.2, "My hip has been much easier this week."),
         ("David Okafor", 4.1, "I’d like to try 30 minutes. Do you think I’m ready?"),
     ],
     "Sheila Boyd": [

@@ -106,7 +106,8 @@ test('five queued messages arrive once and in order after a restart and a failur
     await sendMessage(text);
   }
 
-  await restartApp(services, 'persist:state', 'Five');
+  // The key distinguishes the stored outbox entry from the draft that preceded it.
+  await restartApp(services, 'persist:state', String.raw`text\":\"Five`);
   await setConnected(true);
 
   await waitFor(() => expect(getStoredTexts()).toEqual(texts));

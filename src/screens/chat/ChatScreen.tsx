@@ -25,7 +25,7 @@ export function ChatScreen() {
             />
           </Card>
         }>
-        <Text variant="caption" className="px-2 text-center">
+        <Text variant="caption" maxScale={1.4} className="px-2 text-center">
           {t('emergencyNotice')}
         </Text>
       </MessageList>

@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {
+  fillField,
+  pressButton,
+  pressByRole,
+} from '../../../jest/accountActions';
 import {apiMock, createErrorBody} from '../../../jest/apiMock';
 import {
   createMemberDetail,
@@ -30,13 +35,9 @@ function serveProgramme(version: number, sessions) {
     );
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function pickSafeVideo(buttonName: string) {
   await pressButton(buttonName);
-  fireEvent.press(await screen.findByRole('radio', {name: /Calm breathing/}));
+  await pressByRole('radio', /Calm breathing/);
 }
 
 /** Saves the draft, and returns the body of the accepted request. */
@@ -55,8 +56,7 @@ async function causeConflict(latestSessions) {
 
 async function resolveFlag(note: string) {
   await pressButton('Mark as followed up');
-  fireEvent.changeText(await screen.findByLabelText(/^Note for/), note);
-  await screen.findByDisplayValue(note);
+  await fillField('Note for the team (optional)', note);
   await pressButton('Resolve flag');
 }
 

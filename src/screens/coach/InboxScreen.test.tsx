@@ -26,8 +26,6 @@ function serveInbox({flags = [], threads = []}) {
     .reply(200, {flagCount: flags.length, waitingCount: threads.length});
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('flags come before unanswered threads', async () => {
   serveInbox({flags: [createMemberFlag()], threads: [waitingThread]});
 
@@ -70,13 +68,15 @@ test('a socket event brings in a new flag', async () => {
 });
 
 test('the inbox refetches after 30 seconds without a socket event', async () => {
-  jest.useFakeTimers();
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
   serveInbox({});
   await renderApp({user: coach});
   await screen.findByText('Everyone has had a reply');
   serveInbox({flags: [createMemberFlag()]});
 
-  await jest.advanceTimersByTimeAsync(30_000);
+  setIntervalSpy.mock.calls
+    .filter(([, delay]) => delay === 30_000)
+    .forEach(([callback]) => callback());
 
   expect(await screen.findByText('Pain 8')).toBeVisible();
 });

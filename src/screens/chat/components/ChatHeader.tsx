@@ -27,9 +27,9 @@ export function ChatHeader({threadId}: {threadId: string}) {
         title={t('title')}
         subtitle={t('subtitle')}
         action={
-          <View className="flex-row pl-3">
+          <View className="flex-row pl-2">
             {coachNames.map((name, index) => (
-              <View key={index} className="-ml-3">
+              <View key={index} className="-ml-2">
                 <Avatar name={name} size={48} hasRing />
               </View>
             ))}

@@ -4,10 +4,12 @@ import type {MemberDetail} from '../../../api/coach';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
+import {useTheme} from '../../../themes/useTheme';
 import {calculateAge} from '../formatting';
 
 export function MemberSummaryCard({member}: {member: MemberDetail}) {
   const {t} = useTranslation(['coach', 'common']);
+  const {isLargeText} = useTheme();
   const {profile} = member;
   const conditions = profile.conditions.filter(id => id !== 'none');
   const facts = [
@@ -36,7 +38,10 @@ export function MemberSummaryCard({member}: {member: MemberDetail}) {
     <Card className="gap-3">
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
         {facts.map(([label, value]) => (
-          <View key={label} accessible>
+          <View
+            key={label}
+            accessible
+            className={isLargeText ? 'min-w-[40%] grow' : ''}>
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>
