@@ -17,13 +17,13 @@ test('acceptance check 8: a new video appears in "New this week" and plays', asy
   const title = 'A walk by the river';
   await openNewContentForm(page);
   await chooseFile(page, 'Choose a video', 'walk.mp4', generateVideo());
+  await expect(page.getByText('Ready • 1 min')).toBeVisible({timeout: 60_000});
   await page.getByRole('textbox', {name: 'Title'}).fill(title);
   await chooseOption(page, 'Space', 'Wellbeing');
   await chooseOption(page, 'Posture', 'Standing');
   await page.getByRole('switch', {name: 'Premium only'}).click();
   await expect(page.getByRole('switch', {name: 'Mark as new'})).toBeChecked();
-  await expect(page.getByText('Ready • 1 min')).toBeVisible({timeout: 60_000});
-  await page.getByRole('checkbox', {name: 'It suits every'}).click();
+  await page.getByRole('checkbox', {name: 'every condition'}).click();
   await page.getByRole('checkbox', {name: 'There is no floor work'}).click();
   await page.getByRole('button', {name: 'Publish', exact: true}).click();
   await expect(

@@ -1,7 +1,7 @@
 import {apiClient} from './client';
 import type {Schemas} from './types';
 
-export type ContentInput = Schemas['ContentInput'];
+export type ContentInput = Required<Omit<Schemas['ContentInput'], 'version'>>;
 export type ContentKind = ContentInput['kind'];
 export type ContentStatus = ContentInput['status'];
 export type EditorContent = Schemas['EditorContent'];
@@ -18,10 +18,13 @@ export async function fetchEditorContent(
   return (await apiClient.get(`/editor/content/${contentId}`)).data;
 }
 
-/** Rejects with `edit_conflict` unless `input.version` is the stored version. */
+/** Rejects with `edit_conflict` unless `version` is the stored version, or 0 for a new item. */
 export async function saveEditorContent(
   contentId: string,
+  version: number,
   input: ContentInput,
 ): Promise<EditorContent> {
-  return (await apiClient.put(`/editor/content/${contentId}`, input)).data;
+  return (
+    await apiClient.put(`/editor/content/${contentId}`, {...input, version})
+  ).data;
 }

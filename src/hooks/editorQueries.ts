@@ -91,14 +91,17 @@ interface SaveRequest {
   shouldOverwrite: boolean;
 }
 
-export function useSaveContentMutation(contentId: string) {
+export function useSaveContentMutation(
+  contentId: string,
+  openedVersion: number,
+) {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn({input, shouldOverwrite}: SaveRequest) {
-      const {version} = shouldOverwrite
-        ? await fetchEditorContent(contentId)
-        : input;
-      return saveEditorContent(contentId, {...input, version});
+      const version = shouldOverwrite
+        ? (await fetchEditorContent(contentId)).version
+        : openedVersion;
+      return saveEditorContent(contentId, version, input);
     },
     onSettled() {
       queryClient.invalidateQueries({queryKey: editorKeys.list});

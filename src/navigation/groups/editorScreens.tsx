@@ -6,7 +6,7 @@ import {Stack} from '../navigators';
 export type EditorParamList = {
   ContentForm: {contentId: string} | undefined;
   /** `input` holds the form's unsaved values; its `mediaKey` is ready or null. */
-  ContentPreview: {input: ContentInput};
+  ContentPreview: {contentId: string; input: ContentInput};
 };
 
 export const editorScreens = (

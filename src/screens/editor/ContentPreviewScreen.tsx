@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {ContentItem} from '../../api/content';
 import {ArticleBody} from '../../components/ArticleBody';
 import {ContentImage} from '../../components/ContentImage';
 import {Divider} from '../../components/Divider';
@@ -14,20 +15,22 @@ import {PreviewDetails} from './components/PreviewDetails';
 export function ContentPreviewScreen({
   route,
 }: RootScreenProps<'ContentPreview'>) {
-  const {input} = route.params;
+  const {contentId, input} = route.params;
   const {t} = useTranslation('editor', {keyPrefix: 'preview'});
-  const {data: media} = useMediaAssetQuery(input.mediaKey ?? null);
-  const {data: poster} = useMediaAssetQuery(input.posterKey ?? null);
+  const {data: media} = useMediaAssetQuery(input.mediaKey);
+  const {data: poster} = useMediaAssetQuery(input.posterKey);
+  const item: ContentItem = {
+    ...input,
+    id: contentId,
+    title: input.title.trim() || t('untitled'),
+    posterUrl: (poster ?? media)?.posterUrl ?? null,
+    durationSec: media?.durationSec ?? null,
+    pageCount: media?.pageCount ?? null,
+    floorWork: false,
+  };
   const text = input.body ?? input.transcript;
   const picture = (
-    <ContentImage
-      item={{
-        posterUrl: (poster ?? media)?.posterUrl ?? null,
-        disciplineId: input.disciplineId ?? null,
-        spaceId: input.spaceId ?? null,
-      }}
-      className="aspect-video rounded-card"
-    />
+    <ContentImage item={item} className="aspect-video rounded-card" />
   );
 
   return (
@@ -37,16 +40,16 @@ export function ContentPreviewScreen({
       {media ? (
         <MediaPreview
           asset={media}
-          captions={input.captions ?? null}
+          captions={input.captions}
           picture={picture}
         />
       ) : (
         picture
       )}
-      {!media && input.kind !== 'article' && (
+      {!media && item.kind !== 'article' && (
         <NoticeBanner message={t('noFile')} />
       )}
-      <PreviewDetails input={input} media={media} />
+      <PreviewDetails item={item} />
       {text && (
         <View className="gap-3 px-1">
           <Divider />

@@ -14,9 +14,7 @@ export const MEDIA_KINDS = {
 
 type TextFieldName = 'body' | 'transcript' | 'equipment';
 
-export type ContentFormValues = Required<
-  Omit<ContentInput, 'version' | 'status' | TextFieldName>
-> &
+export type ContentFormValues = Omit<ContentInput, 'status' | TextFieldName> &
   Record<TextFieldName, string>;
 
 export const BLANK_VALUES: ContentFormValues = {

@@ -86,6 +86,7 @@ export function ContentForm({
   function openPreview(): void {
     const input = convertToInput(form.getValues(), 'draft');
     navigation.navigate('ContentPreview', {
+      contentId,
       input: {...input, mediaKey: readyKey},
     });
   }

@@ -39,7 +39,7 @@ export function useContentSubmission(
   version: number,
 ) {
   const {t} = useTranslation('editor');
-  const mutation = useSaveContentMutation(contentId);
+  const mutation = useSaveContentMutation(contentId, version);
   const {error, variables} = mutation;
   const hasConflict = hasErrorCode(error, 'edit_conflict');
 
@@ -63,7 +63,7 @@ export function useContentSubmission(
     form.clearErrors();
     form.handleSubmit(values =>
       mutation.mutate(
-        {input: {...convertToInput(values, status), version}, shouldOverwrite},
+        {input: convertToInput(values, status), shouldOverwrite},
         {onSuccess: announceSave, onError: showFieldErrors},
       ),
     )();
