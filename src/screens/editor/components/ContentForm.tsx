@@ -25,7 +25,7 @@ import {DetailFields} from './DetailFields';
 import {FormActions} from './FormActions';
 import {FormFooter} from './FormFooter';
 import {FormHeading} from './FormHeading';
-import {FormTextField} from './FormTextField';
+import {ContentTextField} from './ContentTextField';
 import {KindField} from './KindField';
 import {MediaField} from './MediaField';
 import {PosterField} from './PosterField';
@@ -113,14 +113,16 @@ export function ContentForm({
         {mediaKind && (
           <MediaField kind={mediaKind} asset={media} currentKey={currentKey} />
         )}
-        <FormTextField name="title" />
-        <FormTextField name="summary" lineCount={2} />
-        {kind === 'article' && <FormTextField name="body" lineCount={10} />}
+        <ContentTextField name="title" />
+        <ContentTextField name="summary" lineCount={2} />
+        {kind === 'article' && <ContentTextField name="body" lineCount={10} />}
         <DetailFields kind={kind} />
         <FormHeading title={t('extrasHeading')} />
         <PosterField />
         {kind === 'video' && <CaptionsField />}
-        {kind === 'audio' && <FormTextField name="transcript" lineCount={6} />}
+        {kind === 'audio' && (
+          <ContentTextField name="transcript" lineCount={6} />
+        )}
         <FormHeading title={t('publishingHeading')} />
         <PublishingFields />
         {kind === 'video' && <SafetyFields />}

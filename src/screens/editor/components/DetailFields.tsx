@@ -3,7 +3,7 @@ import type {ContentKind} from '../../../api/editor';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {DISCIPLINE_IDS, LEVELS, SPACE_IDS} from '../../../utils/content';
 import {ContraindicationsField} from './ContraindicationsField';
-import {FormTextField} from './FormTextField';
+import {ContentTextField} from './ContentTextField';
 import {SelectField} from './SelectField';
 
 const POSTURES = ['standing', 'seated', 'both'] as const;
@@ -55,7 +55,7 @@ export function DetailFields({kind}: {kind: ContentKind}) {
         </AdaptiveRow>
       )}
       <ContraindicationsField />
-      {isVideo && <FormTextField name="equipment" />}
+      {isVideo && <ContentTextField name="equipment" />}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import {useController} from 'react-hook-form';
+import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import inputLimits from '../../../api/inputLimits.json';
-import {TextField} from '../../../components/TextField';
+import {FormTextField} from '../../../components/FormTextField';
 import {useTheme} from '../../../themes/useTheme';
 import {countCharacters} from '../../../utils/text';
 import type {ContentFormValues} from '../contentForm';
@@ -12,14 +12,15 @@ const MAX_HEIGHT = 320;
 
 type FieldName = 'title' | 'summary' | 'body' | 'transcript' | 'equipment';
 
-interface FormTextFieldProps {
+interface ContentTextFieldProps {
   name: FieldName;
   lineCount?: number;
 }
 
-export function FormTextField({name, lineCount = 1}: FormTextFieldProps) {
+export function ContentTextField({name, lineCount = 1}: ContentTextFieldProps) {
   const {t} = useTranslation('editor');
   const {textScale} = useTheme();
+  const {control} = useFormContext<ContentFormValues>();
 
   function validateText(text: string): string | true {
     const count = countCharacters(text);
@@ -34,21 +35,17 @@ export function FormTextField({name, lineCount = 1}: FormTextFieldProps) {
     return count <= maxLength || t('fieldErrors.tooLong', {maxLength, count});
   }
 
-  const {field, fieldState} = useController<ContentFormValues, FieldName>({
-    name,
-    rules: {validate: validateText},
-  });
   const isMultiline = lineCount > 1;
   const height = lineCount * LINE_HEIGHT * textScale + VERTICAL_PADDING;
   return (
-    <TextField
-      ref={field.ref}
+    <FormTextField
+      control={control}
+      name={name}
+      validate={validateText}
       label={t(`fields.${name}`)}
       hint={name === 'title' ? undefined : t(`hints.${name}`)}
-      value={field.value}
-      onChangeText={field.onChange}
-      error={fieldState.error?.message}
       multiline={isMultiline}
+      submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
       style={
         isMultiline && {
           minHeight: Math.min(height, MAX_HEIGHT),
