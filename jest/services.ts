@@ -1,9 +1,11 @@
+import {FakePurchases} from '../dev/purchases/FakePurchases';
 import {FakeFilePicker} from './fakes/FakeFilePicker';
 import {FakeFileSharing} from './fakes/FakeFileSharing';
 import {FakeFileUploader} from './fakes/FakeFileUploader';
 import {FakeKeepAwake} from './fakes/FakeKeepAwake';
 import {FakeNotificationScheduler} from './fakes/FakeNotificationScheduler';
 import {FakePdfViewer} from './fakes/FakePdfViewer';
+import {InMemoryAccountStorage} from './fakes/InMemoryAccountStorage';
 import {InMemoryFileStorage} from './fakes/InMemoryFileStorage';
 import {InMemoryTokenStorage} from './fakes/InMemoryTokenStorage';
 
@@ -18,6 +20,7 @@ export function createTestServices() {
     keepAwake: new FakeKeepAwake(),
     notificationScheduler: new FakeNotificationScheduler(),
     PdfViewer: FakePdfViewer,
+    purchases: new FakePurchases(new InMemoryAccountStorage()),
     tokenStorage: new InMemoryTokenStorage(),
   };
 }

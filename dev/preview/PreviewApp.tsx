@@ -8,7 +8,7 @@ import {
 import {useAppDispatch} from '../../src/store/store';
 import {FontScaleContext} from '../../src/themes/ThemeScope';
 import {useTestSignIn} from '../useTestSignIn';
-import {browserServices} from './browserServices';
+import {browserServices, fakePurchases} from './browserServices';
 
 declare global {
   interface Window {
@@ -18,6 +18,7 @@ declare global {
       setPreferences(preferences: Partial<Preferences>): void;
       setSystemFontScale(fontScale: number): void;
       navigation: typeof navigationRef;
+      purchases: typeof fakePurchases;
     };
   }
 }
@@ -35,6 +36,7 @@ function PreviewControls({
       setPreferences: preferences => dispatch(preferencesChanged(preferences)),
       setSystemFontScale,
       navigation: navigationRef,
+      purchases: fakePurchases,
     };
   }, [dispatch, setSystemFontScale, signIn]);
   return null;

@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {TEST_ACCOUNTS} from '../testAccounts';
+import {StoreControls} from './StoreControls';
 
 /** The app at phone size, with the development controls beside it. */
 export function Workbench() {
@@ -20,6 +21,11 @@ export function Workbench() {
             <small>{description}</small>
           </button>
         ))}
+        <StoreControls
+          getPurchases={() =>
+            frameRef.current?.contentWindow?.previewControls?.purchases
+          }
+        />
       </aside>
     </div>
   );

@@ -1,4 +1,5 @@
 import type {AppServices} from '../../src/native/services';
+import {FakePurchases} from '../purchases/FakePurchases';
 import {browserCrashReporter} from './adapters/browserCrashReporter';
 import {browserFilePicker} from './adapters/browserFilePicker';
 import {browserFileSharing} from './adapters/browserFileSharing';
@@ -8,6 +9,9 @@ import {BrowserKeepAwake} from './adapters/BrowserKeepAwake';
 import {BrowserNotificationScheduler} from './adapters/BrowserNotificationScheduler';
 import {BrowserPdfViewer} from './adapters/BrowserPdfViewer';
 import {browserTokenStorage} from './adapters/browserTokenStorage';
+import {cookieAccountStorage} from './adapters/cookieAccountStorage';
+
+export const fakePurchases = new FakePurchases(cookieAccountStorage);
 
 export const browserServices: AppServices = {
   // Vite proxies this path to the API server.
@@ -20,5 +24,6 @@ export const browserServices: AppServices = {
   keepAwake: new BrowserKeepAwake(),
   notificationScheduler: new BrowserNotificationScheduler(),
   PdfViewer: BrowserPdfViewer,
+  purchases: fakePurchases,
   tokenStorage: browserTokenStorage,
 };

@@ -55,6 +55,8 @@ body,
   flex-direction: column;
   gap: 10px;
   width: 280px;
+  max-height: 100%;
+  overflow-y: auto;
 }
 
 .workbench h1 {

@@ -16,10 +16,11 @@ interface BuildSettings {
   hasBugsnagKey: boolean;
 }
 
+/** The services that debug and release builds share. Each entry point adds its own store. */
 export function createNativeServices({
   apiUrl,
   hasBugsnagKey,
-}: BuildSettings): AppServices {
+}: BuildSettings): Omit<AppServices, 'purchases'> {
   return {
     apiUrl,
     crashReporter: createBugsnagCrashReporter(hasBugsnagKey),

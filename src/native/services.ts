@@ -7,6 +7,7 @@ import type {FileUploader} from './fileUploader/FileUploader';
 import type {KeepAwake} from './keepAwake/KeepAwake';
 import type {NotificationScheduler} from './notifications/NotificationScheduler';
 import type {PdfViewer} from './pdfViewer/PdfViewer';
+import type {Purchases} from './purchases/Purchases';
 import type {TokenStorage} from './tokenStorage/TokenStorage';
 
 /** What an entry point provides: the API's address and the libraries that need a phone. */
@@ -20,6 +21,7 @@ export interface AppServices {
   keepAwake: KeepAwake;
   notificationScheduler: NotificationScheduler;
   PdfViewer: PdfViewer;
+  purchases: Purchases;
   tokenStorage: TokenStorage;
 }
 

@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import {ContentAccessProvider} from '../components/ContentAccessProvider';
 import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
+import {usePurchaseSync} from '../hooks/purchaseQueries';
 import {useProfileSync} from '../hooks/useProfileSync';
 import {useReminders} from '../hooks/useReminders';
 import {useOwnThreadId, useThreadQuery} from '../hooks/chatQueries';
@@ -62,6 +63,7 @@ function MemberTabs() {
 
 export function MemberNavigator() {
   useProfileSync();
+  usePurchaseSync();
   useReminders();
   return (
     <ContentAccessProvider>

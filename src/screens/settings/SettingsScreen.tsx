@@ -6,7 +6,6 @@ import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
@@ -19,6 +18,8 @@ import {SettingsRow} from '../../components/SettingsRow';
 import {SignOutDialog} from '../../components/SignOutDialog';
 import {Text} from '../../components/Text';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {RestoreRow} from '../billing/components/RestoreRow';
+import {SubscriptionRow} from '../billing/components/SubscriptionRow';
 import {NotificationsRow} from '../notifications/components/NotificationsRow';
 import {AccountSummary} from './components/AccountSummary';
 import {DisplayCard} from './components/DisplayCard';
@@ -50,15 +51,12 @@ export function SettingsScreen() {
               label={t('progress')}
               onPress={() => navigate('Progress')}
             />
-            <SettingsRow
-              icon={Star}
-              label={t('subscription')}
-              onPress={() => navigate('Subscription')}
-            />
+            <SubscriptionRow />
           </>
         )}
         <DisplayCard />
         {role !== 'editor' && <NotificationsRow />}
+        {isMember && <RestoreRow />}
         <SettingsRow
           icon={LifeBuoy}
           label={t('help.title')}
