@@ -1,4 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {apiMock} from './apiMock';
 import {createContentItem} from './factories';
 import {navigateTo, renderApp} from './renderApp';
@@ -47,14 +46,4 @@ export async function renderPlayer() {
   const services = await renderApp();
   await openLoadedPlayer();
   return services;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-export function getPostedBodies(path) {
-  return apiMock.history.post
-    .filter(request => request.url === path)
-    .map(request => JSON.parse(request.data));
 }

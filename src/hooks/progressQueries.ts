@@ -1,5 +1,6 @@
 import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {fetchPastSessions, fetchProgress} from '../api/progress';
+import {cursorPagination, selectPageItems} from '../query/pagination';
 
 export const progressKeys = {
   all: ['progress'],
@@ -22,8 +23,8 @@ export function usePastSessionsQuery(memberId?: string) {
   return useInfiniteQuery({
     queryKey: progressKeys.history(memberId),
     queryFn: ({pageParam}) => fetchPastSessions(pageParam, memberId),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    ...cursorPagination,
+    select: selectPageItems,
+    meta: {persist: memberId === undefined},
   });
 }

@@ -1,15 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {apiMock, createErrorBody} from '../../../jest/apiMock';
+import {pressButton, pressByRole} from '../../../jest/accountActions';
+import {
+  apiMock,
+  getRequestBodies,
+  createErrorBody,
+} from '../../../jest/apiMock';
 import {setConnected} from '../../../jest/network';
 import {
   COMPLETION_PATH,
   content,
   DURATION_SEC,
-  getPostedBodies,
   mockPlayerApi,
   openLoadedPlayer,
-  pressButton,
   renderPlayer,
 } from '../../../jest/playerFixtures';
 import {navigateTo, renderApp, startApp} from '../../../jest/renderApp';
@@ -25,12 +28,8 @@ beforeEach(mockPlayerApi);
 
 async function waitForPosts(path, expectedBodies) {
   await waitFor(() =>
-    expect(getPostedBodies(path)).toMatchObject(expectedBodies),
+    expect(getRequestBodies('post', path)).toMatchObject(expectedBodies),
   );
-}
-
-async function chooseOption(name) {
-  fireEvent.press(await screen.findByRole('radio', {name}));
 }
 
 async function waitForRoute(name) {
@@ -185,7 +184,7 @@ describe('leaving early', () => {
     await renderLeavingPrompt();
 
     await pressButton('Yes, something hurts');
-    await chooseOption('7 out of 10, Severe');
+    await pressByRole('radio', '7 out of 10, Severe');
     await pressButton('Save and tell my coach');
 
     await waitForPosts('/session-logs', [{}, {stoppedEarly: true, pain: 7}]);
@@ -242,36 +241,38 @@ describe('rating', () => {
   test('the answers are added to the log of the completion', async () => {
     await renderRating();
 
-    await chooseOption('4, Hard');
-    await chooseOption('5 out of 10, Moderate');
-    await chooseOption('Knee');
+    await pressByRole('radio', '4, Hard');
+    await pressByRole('radio', '5 out of 10, Moderate');
+    await pressByRole('radio', 'Knee');
     await pressButton('Save');
 
     await waitForPosts(COMPLETION_PATH, [
       {},
       {effort: 4, pain: 5, painArea: 'knee'},
     ]);
-    const [completion, rating] = getPostedBodies(COMPLETION_PATH);
+    const [completion, rating] = getRequestBodies('post', COMPLETION_PATH);
     expect(rating.id).toBe(completion.id);
   });
 
   test('the area is dropped when pain is lowered below 4', async () => {
     await renderRating();
-    await chooseOption('4 out of 10, Moderate');
-    await chooseOption('Knee');
+    await pressByRole('radio', '4 out of 10, Moderate');
+    await pressByRole('radio', 'Knee');
 
-    await chooseOption('3 out of 10, Mild');
+    await pressByRole('radio', '3 out of 10, Mild');
     await screen.findByText('3 out of 10');
     await pressButton('Save');
 
     await waitForPosts(COMPLETION_PATH, [{}, {pain: 3}]);
-    expect(getPostedBodies(COMPLETION_PATH)[1].painArea).toBeUndefined();
+    expect(
+      getRequestBodies('post', COMPLETION_PATH)[1].painArea,
+    ).toBeUndefined();
   });
 
   test('pain of 6 shows no notice', async () => {
     await renderRating();
 
-    await chooseOption('6 out of 10, Moderate');
+    await pressByRole('radio', '6 out of 10, Moderate');
 
     await screen.findByText('Where does it hurt?');
     expect(screen.queryByText('We’re sorry that hurt')).toBeNull();
@@ -286,7 +287,7 @@ describe('rating', () => {
       await renderRating();
       await setConnected(isOnline);
 
-      await chooseOption('7 out of 10, Severe');
+      await pressByRole('radio', '7 out of 10, Severe');
 
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },
@@ -302,7 +303,7 @@ describe('rating', () => {
 
   test('closing with an unsaved answer asks first', async () => {
     await renderRating();
-    await chooseOption('8 out of 10, Severe');
+    await pressByRole('radio', '8 out of 10, Severe');
     await screen.findByText('We’re sorry that hurt');
 
     await pressButton('Close');

@@ -1,18 +1,18 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {apiMock} from '../../../jest/apiMock';
+import {pressButton} from '../../../jest/accountActions';
+import {apiMock, getRequestBodies} from '../../../jest/apiMock';
 import {setConnected} from '../../../jest/network';
-import {getPostedBodies, pressButton} from '../../../jest/playerFixtures';
 import {createProgress} from '../../../jest/progressFactories';
 import {renderApp} from '../../../jest/renderApp';
 
 const RESULTS_PATH = '/fitness-test-results';
 const LEAD_IN_SEC = 5;
 
+jest.useFakeTimers();
+
 beforeEach(() => {
-  jest.useFakeTimers();
   apiMock.onPost(RESULTS_PATH).reply(200);
 });
-afterEach(() => jest.useRealTimers());
 
 async function renderCheck(fitnessCheck) {
   apiMock.onGet('/progress').reply(200, createProgress({fitnessCheck}));
@@ -32,7 +32,9 @@ async function runTimer(durationSec) {
 
 async function waitForResults(expectedResults) {
   await waitFor(() =>
-    expect(getPostedBodies(RESULTS_PATH)).toMatchObject(expectedResults),
+    expect(getRequestBodies('post', RESULTS_PATH)).toMatchObject(
+      expectedResults,
+    ),
   );
 }
 

@@ -3,8 +3,8 @@
  * @jest-environment-options {"timeZone": "America/Los_Angeles"}
  */
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../jest/accountActions';
 import {apiMock} from '../../../jest/apiMock';
-import {pressButton} from '../../../jest/playerFixtures';
 import {
   createFitnessTestResult,
   createPastSession,

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {NavigationHeader} from '../../components/NavigationHeader';
+import {loadNextPage, NextPageButton} from '../../components/NextPageButton';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
@@ -21,12 +21,6 @@ export function SessionHistoryScreen({
   const refreshProps = useManualRefresh(query.refetch);
   const contentContainerStyle = useContentContainerStyle({gap: 10});
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <Screen>
       <NavigationHeader title={t('title')} />
@@ -38,20 +32,13 @@ export function SessionHistoryScreen({
           </Card>
         )}
         contentContainerStyle={contentContainerStyle}
-        onEndReached={query.isError ? undefined : loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={<StaleDataBanner query={query} />}
         ListEmptyComponent={
           <QueryFallback query={query} errorTitle={t('errorTitle')} />
         }
         ListFooterComponent={
-          query.hasNextPage ? (
-            <Button
-              variant="soft"
-              label={t('loadMore')}
-              isBusy={query.isFetchingNextPage}
-              onPress={loadNextPage}
-            />
-          ) : undefined
+          <NextPageButton query={query} label={t('loadMore')} />
         }
         {...refreshProps}
       />

@@ -24,12 +24,13 @@ export function useExerciseSession({
   const [isDone, setIsDone] = useState(false);
   const [isFullScreen, setIsFullScreen] = useState(false);
   const completionLog = useRef<SessionLogInput>(null);
-  const hasUnloggedPlayback = useRef(false);
+  const hasPlayed = useRef(false);
+  const hasStopped = useRef(false);
   const hasReportedUnwell = useRef(false);
 
   const playback = useMediaPlayback(contentId, {
     onPlayed(watchedShare) {
-      hasUnloggedPlayback.current = true;
+      hasPlayed.current = true;
       if (watchedShare >= COMPLETION_SHARE) {
         complete();
       }
@@ -61,7 +62,7 @@ export function useExerciseSession({
       return;
     }
     setPrompt(null);
-    hasUnloggedPlayback.current = false;
+    hasStopped.current = true;
     const log = recorder.recordStop(
       target,
       playback.timeline.getWatchedSeconds(),
@@ -92,13 +93,13 @@ export function useExerciseSession({
 
   // This covers the close button, Android's back button and the iOS back gesture.
   usePreventRemove(true, ({data: {action}}) => {
-    if (action.type === 'REPLACE') {
+    if (action.type === 'REPLACE' || hasStopped.current) {
       navigation.dispatch(action);
-    } else if (isFullScreen && prompt === null) {
+    } else if (isFullScreen) {
       setIsFullScreen(false);
     } else if (completionLog.current) {
       markDone();
-    } else if (hasUnloggedPlayback.current) {
+    } else if (hasPlayed.current) {
       openPrompt('leaving');
     } else {
       navigation.dispatch(action);
