@@ -2,6 +2,7 @@ import {onlineManager} from '@tanstack/react-query';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import type {ReactVideoProps, VideoRef} from 'react-native-video';
 import {hasErrorCode} from '../api/errors';
+import {useCatalogueItem} from './contentQueries';
 import {useIsOnline} from './useIsOnline';
 import {useMediaSource} from './useMediaSource';
 import {useSavedTimeline} from './useSavedTimeline';
@@ -57,6 +58,8 @@ export function useMediaPlayback(
     contentId,
     timeline,
   );
+  const catalogueItem = useCatalogueItem(contentId);
+  const content = detail ?? catalogueItem;
   const isOnline = useIsOnline();
   const videoRef = useRef<VideoRef>(null);
   const errorCount = useRef(0);
@@ -150,9 +153,11 @@ export function useMediaPlayback(
 
   return {
     detail,
+    /** The item's metadata, which the cached catalogue supplies until `detail` loads. */
+    content,
     status: getStatus(playerState, error, isOnline),
     timeline,
-    durationSec: durationSec || (detail?.durationSec ?? 0),
+    durationSec: durationSec || (content?.durationSec ?? 0),
     isPaused,
     setIsPaused,
     togglePaused,

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {parseCaptions} from '../../player/captions';
+import {parseCaptions} from '../../../utils/captions';
 import type {ContentFormValues} from '../contentForm';
 import {useCaptionsUpload} from '../hooks/useFileUpload';
 import {FileActions} from './FileActions';

@@ -4,7 +4,7 @@ import Video, {type VideoRef} from 'react-native-video';
 import {SeekBar} from '../../../components/SeekBar';
 import {TransportControls} from '../../../components/TransportControls';
 import {PlaybackTimeline} from '../../../utils/PlaybackTimeline';
-import {Captions} from '../../player/components/Captions';
+import {Captions} from '../../../components/Captions';
 
 interface PreviewPlayerProps {
   uri: string;

@@ -55,7 +55,7 @@ export function FullScreenControls({
         <PlaybackMessage playback={playback} isOverlay />
         {!isHidden && (
           <View
-            className="rounded-sheet bg-background px-4 pb-2"
+            className="rounded-sheet border border-border bg-surface px-4 pb-2"
             onTouchStart={restartTimer}
             onTouchEnd={restartTimer}>
             <SeekBar

@@ -2,11 +2,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {Captions} from '../../../components/Captions';
 import {NoticeBanner} from '../../../components/NoticeBanner';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import type {MediaPlayback} from '../../../hooks/useMediaPlayback';
 import {useAppSelector} from '../../../store/store';
-import {Captions} from './Captions';
 
 interface PlaybackMessageProps {
   playback: MediaPlayback;

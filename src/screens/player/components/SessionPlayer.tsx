@@ -1,7 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {StatusBar, View} from 'react-native';
-import {useCatalogueItem} from '../../../hooks/contentQueries';
 import {useKeepAwake} from '../../../hooks/useKeepAwake';
 import type {RootScreenProps} from '../../../navigation/types';
 import {useExerciseSession} from '../hooks/useExerciseSession';
@@ -22,12 +21,10 @@ export function SessionPlayer(params: PlayerProps['route']['params']) {
   const isFocused = useIsFocused();
   const session = useExerciseSession(params);
   const {playback, isFullScreen} = session;
-  const catalogueItem = useCatalogueItem(contentId);
-  const content = playback.detail ?? catalogueItem;
   const [speed, setSpeed] = useState(1);
   const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
 
-  useKeepAwake(!playback.isPaused);
+  useKeepAwake(!playback.isPaused && playback.status !== 'unavailable');
   usePauseWhenHidden(playback.setIsPaused);
 
   useEffect(() => {
@@ -50,10 +47,9 @@ export function SessionPlayer(params: PlayerProps['route']['params']) {
         <StatusBar barStyle="light-content" hidden={isFullScreen} />
       )}
       {!isFullScreen && (
-        <PlayerHeader content={content} isDone={session.isDone} />
+        <PlayerHeader content={playback.content} isDone={session.isDone} />
       )}
       <VideoFrame
-        content={content}
         playback={playback}
         speed={speed}
         isFullScreen={isFullScreen}

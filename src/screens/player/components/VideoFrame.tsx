@@ -1,21 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Video from 'react-native-video';
-import type {ContentItem} from '../../../api/content';
 import {ContentImage} from '../../../components/ContentImage';
 import type {MediaPlayback} from '../../../hooks/useMediaPlayback';
 import {useTheme} from '../../../themes/useTheme';
 
 interface VideoFrameProps {
-  content: ContentItem | undefined;
   playback: MediaPlayback;
   speed: number;
   isFullScreen: boolean;
 }
 
 export function VideoFrame({
-  content,
-  playback: {status, videoProps},
+  playback: {content, status, videoProps},
   speed,
   isFullScreen,
 }: VideoFrameProps) {

@@ -1,13 +1,13 @@
 import {useMemo, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
-import {Text} from '../../../components/Text';
-import {useTheme} from '../../../themes/useTheme';
-import type {PlaybackTimeline} from '../../../utils/PlaybackTimeline';
-import {getCaptionText, parseCaptions} from '../captions';
+import {Text} from './Text';
+import {useTheme} from '../themes/useTheme';
+import type {PlaybackTimeline} from '../utils/PlaybackTimeline';
+import {getCaptionText, parseCaptions} from '../utils/captions';
 
 const MAX_SCALE = 1.4;
 /** Room for three lines, so that the controls below stay still from one cue to the next. */
-const BAND_HEIGHT = 86;
+const BAND_HEIGHT = 96;
 
 interface CaptionsProps {
   webVtt: string;
