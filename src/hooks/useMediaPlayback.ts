@@ -9,6 +9,8 @@ import {useSavedTimeline} from './useSavedTimeline';
 
 /** AVPlayer can wait for ever on an expired or unreachable segment without reporting an error. */
 const STALL_TIMEOUT_MS = 30_000;
+/** Half of a signature's lifetime. A stall on an older URL renews it at once. */
+const MAX_URL_AGE_MS = 60 * 60 * 1000;
 const MAX_AUTOMATIC_RELOADS = 2;
 /** Play restarts an item that is paused this close to its end. */
 const END_MARGIN_SEC = 1;
@@ -54,7 +56,7 @@ export function useMediaPlayback(
 ) {
   const {timeline, durationSec, setDurationSec, saveProgress, markWatched} =
     useSavedTimeline(contentId);
-  const {detail, source, error, renewSource} = useMediaSource(
+  const {detail, source, signedAt, error, renewSource} = useMediaSource(
     contentId,
     timeline,
   );
@@ -74,7 +76,8 @@ export function useMediaPlayback(
   const isStalled = source !== null && playerState !== 'ready';
   useEffect(() => {
     if (isStalled) {
-      const timer = setTimeout(reload, STALL_TIMEOUT_MS);
+      const isUrlOld = Date.now() - signedAt > MAX_URL_AGE_MS;
+      const timer = setTimeout(reload, isUrlOld ? 0 : STALL_TIMEOUT_MS);
       const unsubscribe = onlineManager.subscribe(
         isConnected => isConnected && reload(),
       );
@@ -83,7 +86,7 @@ export function useMediaPlayback(
         unsubscribe();
       };
     }
-  }, [isStalled, reload]);
+  }, [isStalled, reload, signedAt]);
 
   useEffect(() => {
     if (isPaused) {

@@ -11,7 +11,7 @@ const RETRY_DELAY_MS = 5000;
 /** A freshly signed source that starts at the timeline's position. It is null during a renewal. */
 export function useMediaSource(contentId: string, timeline: PlaybackTimeline) {
   const [renewalCount, setRenewalCount] = useState(0);
-  const {data, isPlaceholderData, failureReason} = useQuery({
+  const {data, dataUpdatedAt, isPlaceholderData, failureReason} = useQuery({
     queryKey: [...contentKeys.detail(contentId), 'playback', renewalCount],
     queryFn: () => fetchContentDetail(contentId),
     gcTime: 0,
@@ -38,5 +38,11 @@ export function useMediaSource(contentId: string, timeline: PlaybackTimeline) {
     [],
   );
 
-  return {detail: data, source, error: failureReason, renewSource};
+  return {
+    detail: data,
+    source,
+    signedAt: dataUpdatedAt,
+    error: failureReason,
+    renewSource,
+  };
 }

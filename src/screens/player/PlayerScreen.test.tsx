@@ -266,6 +266,16 @@ describe('recovery', () => {
     await waitForVideoProps({source: createSource(2, 20)});
   });
 
+  test('a stall after a pause of three hours renews the URL at once', async () => {
+    await renderPlayer();
+    await playVideo(0, 20);
+    jest.setSystemTime(Date.now() + 3 * 60 * 60 * 1000);
+
+    await emitVideoEvent('onBuffer', {isBuffering: true});
+
+    await waitForVideoProps({source: createSource(2, 20)});
+  });
+
   test('a video that keeps failing offers Retry', async () => {
     await renderPlayer();
     for (let errorCount = 0; errorCount < 3; errorCount++) {
