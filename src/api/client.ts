@@ -47,11 +47,6 @@ export function createBearerConfig(token: string): AxiosRequestConfig {
   return {skipAuth: true, headers: {Authorization: `Bearer ${token}`}};
 }
 
-/** Makes a media or poster path from the server absolute. */
-export function resolveApiUrl(path: string): string {
-  return `${apiClient.defaults.baseURL}${path}`;
-}
-
 /** Keeps one user's response out of the next user's cache, and their request from a retry. */
 function assertSameUser(config?: AxiosRequestConfig): void {
   if (config && config.tokenGeneration !== tokenManager.generation) {

@@ -4,7 +4,7 @@ import {
   type ImageStyle,
   View,
 } from 'react-native';
-import {resolveApiUrl} from '../api/client';
+import {resolveApiUrl} from '../api/urls';
 import type {ContentItem} from '../api/content';
 import {disciplineArtwork, spaceArtwork} from '../assets/artwork';
 

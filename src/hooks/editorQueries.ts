@@ -4,7 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {resolveApiUrl} from '../api/client';
+import {resolveApiUrl} from '../api/urls';
 import {
   type ContentInput,
   fetchEditorContent,

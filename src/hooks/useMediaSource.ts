@@ -1,6 +1,6 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useCallback, useMemo, useState} from 'react';
-import {resolveApiUrl} from '../api/client';
+import {resolveApiUrl} from '../api/urls';
 import {fetchContentDetail} from '../api/content';
 import {isTransientError} from '../api/errors';
 import type {PlaybackTimeline} from '../utils/PlaybackTimeline';

@@ -1,4 +1,4 @@
-import {resolveApiUrl} from '../api/client';
+import {resolveApiUrl} from '../api/urls';
 import {fetchContentDetail} from '../api/content';
 import {ApiError} from '../api/errors';
 import {downloadAdded, downloadRemoved} from './downloadsSlice';

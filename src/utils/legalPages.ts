@@ -1,5 +1,5 @@
 import {Linking} from 'react-native';
-import {resolveApiUrl} from '../api/client';
+import {resolveApiUrl} from '../api/urls';
 import {showErrorToast} from './toast';
 
 export type LegalPage = 'terms' | 'privacy' | 'account-deletion' | 'contact';

@@ -3,7 +3,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, ScrollView, StatusBar} from 'react-native';
-import {resolveApiUrl} from '../../api/client';
+import {resolveApiUrl} from '../../api/urls';
 import {Button} from '../../components/Button';
 import {Footer} from '../../components/Footer';
 import {NavigationHeader} from '../../components/NavigationHeader';

@@ -2,7 +2,7 @@ import {memo, useEffect, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Video from 'react-native-video';
-import {resolveApiUrl} from '../../../api/client';
+import {resolveApiUrl} from '../../../api/urls';
 import type {ContentItem} from '../../../api/content';
 import {useMediaPlayback} from '../../../hooks/useMediaPlayback';
 import type {AudioTrack} from '../useAudioPlayer';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
-import {resolveApiUrl} from '../../../api/client';
+import {resolveApiUrl} from '../../../api/urls';
 import type {PostPhoto} from '../../../api/community';
 import {PhotoFrame} from './PhotoFrame';
 

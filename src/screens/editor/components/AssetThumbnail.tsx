@@ -1,5 +1,5 @@
 import {Image} from 'react-native';
-import {resolveApiUrl} from '../../../api/client';
+import {resolveApiUrl} from '../../../api/urls';
 
 export function AssetThumbnail({url}: {url: string}) {
   return (

@@ -6,7 +6,7 @@ import {Badge} from '../../../components/Badge';
 import {NoticeBanner} from '../../../components/NoticeBanner';
 import {Text} from '../../../components/Text';
 import {formatConditions} from '../../../utils/contentDetails';
-import {SessionFacts} from '../../programme/components/SessionFacts';
+import {SessionFacts} from '../../../components/SessionFacts';
 
 export function PreviewDetails({item}: {item: ContentItem}) {
   const {t} = useTranslation(['common', 'editor']);

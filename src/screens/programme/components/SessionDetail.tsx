@@ -14,7 +14,7 @@ import {SessionStatusBadge} from '../../../components/SessionStatusBadge';
 import {Text} from '../../../components/Text';
 import {FeelingCheck} from './FeelingCheck';
 import {SessionActions} from './SessionActions';
-import {SessionFacts} from './SessionFacts';
+import {SessionFacts} from '../../../components/SessionFacts';
 import {SessionReasons} from './SessionReasons';
 import {SkipButton} from './SkipButton';
 import {SuitabilityWarning} from './SuitabilityWarning';

@@ -4,11 +4,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {ContentItem} from '../../../api/content';
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
-import {useTheme} from '../../../themes/useTheme';
-import {convertToMinutes} from '../../../utils/format';
+import type {ContentItem} from '../api/content';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {useTheme} from '../themes/useTheme';
+import {convertToMinutes} from '../utils/format';
 
 export function SessionFacts({content}: {content: ContentItem}) {
   const {t} = useTranslation(['common', 'programme']);
