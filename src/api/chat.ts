@@ -5,7 +5,6 @@ export type Thread = Schemas['Thread'];
 export type Message = Schemas['Message'];
 export type MessagePage = Schemas['MessagePage'];
 export type NewMessage = Schemas['MessageInput'] & Pick<Message, 'threadId'>;
-export type EmailPreferences = Schemas['EmailPreferences'];
 
 const MESSAGE_PAGE_SIZE = 40;
 
@@ -32,14 +31,4 @@ export async function markMessagesRead(lastMessage: Message): Promise<void> {
   await apiClient.post(`/threads/${lastMessage.threadId}/read`, {
     lastMessageId: lastMessage.id,
   });
-}
-
-export async function fetchEmailPreferences(): Promise<EmailPreferences> {
-  return (await apiClient.get('/email-preferences')).data;
-}
-
-export async function saveEmailPreferences(
-  preferences: EmailPreferences,
-): Promise<EmailPreferences> {
-  return (await apiClient.put('/email-preferences', preferences)).data;
 }

@@ -6,15 +6,9 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import type {User} from '../api/auth';
-import {
-  fetchEmailPreferences,
-  fetchMessages,
-  fetchThread,
-  markMessagesRead,
-  saveEmailPreferences,
-} from '../api/chat';
+import {fetchMessages, fetchThread, markMessagesRead} from '../api/chat';
+import {chatKeys} from '../query/chatCache';
 import {cursorPagination, selectPageItems} from '../query/pagination';
-import {chatKeys} from './chatKeys';
 import {useCurrentUser} from './useCurrentUser';
 
 /** A member's phone stores their own thread. A coach's phone stores nobody's. */
@@ -68,22 +62,5 @@ export function useMarkMessagesRead() {
     mutationFn: markMessagesRead,
     onSuccess: (_result, {threadId}) =>
       queryClient.invalidateQueries({queryKey: chatKeys.thread(threadId)}),
-  });
-}
-
-export function useEmailPreferencesQuery() {
-  return useQuery({
-    queryKey: chatKeys.emailPreferences,
-    queryFn: fetchEmailPreferences,
-    meta: {persist: true},
-  });
-}
-
-export function useSaveEmailPreferences() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: saveEmailPreferences,
-    onSuccess: preferences =>
-      queryClient.setQueryData(chatKeys.emailPreferences, preferences),
   });
 }

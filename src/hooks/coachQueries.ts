@@ -19,8 +19,8 @@ import {
   resolveFlag,
   searchMembers,
 } from '../api/coach';
+import {chatKeys} from '../query/chatCache';
 import {cursorPagination, selectPageItems} from '../query/pagination';
-import {chatKeys} from './chatKeys';
 
 // Socket events stop while Redis is down.
 const INBOX_REFETCH_INTERVAL_MS = 30_000;

@@ -6,7 +6,7 @@ import {SwitchRow} from '../../../components/SwitchRow';
 import {
   useEmailPreferencesQuery,
   useSaveEmailPreferences,
-} from '../../../hooks/chatQueries';
+} from '../../../hooks/emailPreferenceQueries';
 import {showErrorToast} from '../../../utils/toast';
 
 export function EmailSettings() {
