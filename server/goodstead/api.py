@@ -3,8 +3,10 @@
 from typing import Any
 
 import flask_smorest
-from flask import Response
-from werkzeug.exceptions import HTTPException
+from flask import Request, Response
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import BadRequest, HTTPException
 
 from goodstead.errors import ErrorSchema, render_http_exception
 
@@ -26,7 +28,17 @@ class Api(flask_smorest.Api):  # type: ignore[misc]
         return render_http_exception(error)
 
 
+class ArgumentsParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError) as error:
+            raise BadRequest("JSON body is nested too deeply, or has too long a number") from error
+
+
 class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
+    ARGUMENTS_PARSER = ArgumentsParser()
+
     def arguments(self, schema: Any, **kwargs: Any) -> Any:
         """Parse the request with `schema`, and pass the values as keyword arguments.
 

@@ -2,10 +2,12 @@
 
 from datetime import timedelta
 from pathlib import Path
+from typing import Any
 
 from flask import Flask
 from jwt import Key
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from goodstead.accounts.commands import member_commands, staff_commands
@@ -60,16 +62,23 @@ BLUEPRINTS = [
 ]
 
 
+class Application(Flask):
+    request_class = UploadRequest
+
+    def log_exception(self, exc_info: Any) -> None:
+        """Leave out the path that Flask logs, which can hold a media signature."""
+        self.logger.error("request failed", exc_info=exc_info)
+
+
 def create_app(config: Config, services: Services) -> Flask:
-    app = Flask("goodstead", static_folder=None)
-    app.request_class = UploadRequest
+    app = Application("goodstead", static_folder=None)
     app.config.update(
         OPENAPI_SETTINGS,
         SECRET_KEY=config.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=config.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
             # Parameters hold health answers and message text, which must not reach the logs.
             "hide_parameters": True,
         },
@@ -102,6 +111,7 @@ def create_app(config: Config, services: Services) -> Flask:
     app.cli.add_command(staff_commands)
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(OperationalError, render_database_error)
+    app.register_error_handler(PoolTimeoutError, render_database_error)
     app.after_request(commit_successful_request)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=config.proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app

@@ -2,9 +2,9 @@
 
 from typing import Any
 
-from flask import Response, current_app, jsonify
+from flask import Response, current_app, jsonify, request
 from marshmallow import fields
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import SQLAlchemyError
 from werkzeug.exceptions import HTTPException
 
 from goodstead.schemas import ResponseSchema
@@ -49,8 +49,8 @@ def render_api_error(error: ApiError) -> Response:
     return response
 
 
-def render_database_error(error: OperationalError) -> Response:
-    """Answer a lost connection or a deadlock with a 503, which the outbox retries."""
+def render_database_error(error: SQLAlchemyError) -> Response:
+    """Answer a lost connection, a full pool or a deadlock with a 503, which the outbox retries."""
     current_app.logger.error("database operation failed", exc_info=error)
     return render_api_error(ApiError(503, "server_error", "database is unavailable"))
 
@@ -75,5 +75,8 @@ def render_http_exception(exception: HTTPException) -> Response:
         field_errors = flatten_messages(messages)
         message = f"invalid fields: {', '.join(field_errors)}"
         return render_api_error(ApiError(422, "validation_failed", message, field_errors))
+    if status == 413:
+        message = f"body must be at most {request.max_content_length} bytes"
+        return render_api_error(ApiError(413, "body_too_large", message, {"body": [message]}))
     code = exception.name.lower().replace(" ", "_")
     return render_api_error(ApiError(status, code, exception.description or exception.name))

@@ -12,5 +12,6 @@ from goodstead.database import Base
 db = SQLAlchemy(metadata=Base.metadata)
 migrate = Migrate()
 jwt = JWTManager()
-limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)
+# While Redis is down, each process counts in memory, and no request fails because of it.
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True, swallow_errors=True)
 socketio = SocketIO()

@@ -17,6 +17,7 @@ TASK_SCHEDULES: dict[str, Any] = {
     "media.process_next_asset": 30,
     "goodstead.accounts.tasks.delete_expired_credentials": crontab(minute=40),
     "goodstead.accounts.tasks.purge_deleted_accounts": crontab(minute=10),
+    "goodstead.accounts.tasks.send_reset_codes": 10,
     "goodstead.billing.tasks.verify_due_purchases": 60,
     "goodstead.coaching.tasks.send_flag_emails": 10,
     "goodstead.coaching.tasks.send_inactivity_emails": crontab(minute=25),
@@ -39,8 +40,10 @@ def create_celery(app: Flask, config: Config) -> Celery:
             # A request must not wait for an unreachable broker.
             "max_retries": 0,
             "socket_connect_timeout": 1,
+            "socket_timeout": 2,
         },
         imports=[f"goodstead.{path.parent.name}.tasks" for path in TASK_MODULE_PATHS],
+        task_routes={"media.process_next_asset": {"queue": "media"}},
         task_publish_retry=False,
         task_ignore_result=True,
         worker_hijack_root_logger=False,
@@ -53,6 +56,6 @@ def create_celery(app: Flask, config: Config) -> Celery:
     return celery
 
 
-def enqueue_after_commit(task: "Task[..., None]", *args: str) -> None:
-    """Enqueue `task` if the transaction commits. The task is dropped while Redis is down."""
-    run_after_commit(lambda: task.delay(*args))
+def enqueue_after_commit(task: "Task[..., None]") -> None:
+    """Run a periodic `task` early if the transaction commits. Its schedule covers an outage."""
+    run_after_commit(task.delay)

@@ -13,6 +13,15 @@ access_logger = logging.getLogger("goodstead.access")
 
 REQUEST_ID_HEADER = "X-Request-ID"
 VALID_REQUEST_ID = re.compile(r"[\w-]{1,64}", re.ASCII)
+# At INFO, these log rate limit keys (e-mail and IP addresses) and room names.
+WARNING_LEVEL_LOGGERS = ("flask-limiter", "socketio.server", "engineio.server")
+
+
+def format_message(record: logging.LogRecord) -> str:
+    """Leave out the exception's text, which Celery passes as the `exc` argument."""
+    if isinstance(record.args, dict) and "exc" in record.args:
+        return str(record.msg) % {**record.args, "exc": "see exception"}
+    return record.getMessage()
 
 
 class JsonFormatter(logging.Formatter):
@@ -21,7 +30,7 @@ class JsonFormatter(logging.Formatter):
             "time": record.created,
             "level": record.levelname,
             "logger": record.name,
-            "message": record.getMessage(),
+            "message": format_message(record),
             "requestId": g.get("request_id") if has_request_context() else None,
             **getattr(record, "fields", {}),
         }
@@ -36,6 +45,8 @@ def configure_json_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.INFO, handlers=[handler])
+    for name in WARNING_LEVEL_LOGGERS:
+        logging.getLogger(name).setLevel(logging.WARNING)
 
 
 def start_request_log() -> None:

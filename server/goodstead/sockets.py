@@ -1,5 +1,6 @@
 """The Socket.IO server. Clients send no events; they only receive those of `realtime`."""
 
+import time
 from typing import Any
 
 from flask import Flask
@@ -14,9 +15,21 @@ from goodstead.errors import ApiError
 from goodstead.extensions import socketio
 from goodstead.realtime import get_device_room, get_role_room, get_user_room
 
+PUBLISH_PAUSE_SECONDS = 5
+
 
 class DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
     """A manager in which closing a room disconnects its sockets, in every process."""
+
+    publish_resume_time = 0.0
+
+    def _publish(self, data: Any) -> None:
+        """Pause after a failure, so that an unresponsive Redis does not delay every write."""
+        if time.monotonic() < self.publish_resume_time:
+            return
+        subscriber_count = super()._publish(data)
+        if subscriber_count is None:
+            self.publish_resume_time = time.monotonic() + PUBLISH_PAUSE_SECONDS
 
     def basic_close_room(self, room: str, namespace: str) -> None:
         for socket_id, _ in list(self.get_participants(namespace, room)):
@@ -42,7 +55,7 @@ def init_sockets(app: Flask, config: Config) -> None:
             config.redis_url,
             channel=f"{config.redis_namespace}:socketio",
             # A request must not wait for an unreachable Redis.
-            redis_options={"socket_connect_timeout": 1},
+            redis_options={"socket_connect_timeout": 0.5, "socket_timeout": 0.5},
         ),
         # Without long polling, several workers need no sticky sessions.
         transports=["websocket"],

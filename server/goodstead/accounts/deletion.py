@@ -1,7 +1,6 @@
 """Account deletion, and the purge that follows it."""
 
 import uuid
-from functools import partial
 
 from sqlalchemy import delete, select
 
@@ -10,10 +9,9 @@ from goodstead.accounts.profiles import lock_user
 from goodstead.accounts.tokens import revoke_user_devices
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
-from goodstead.media.models import MediaAsset
-from goodstead.media.storage import remove_asset_directory
+from goodstead.media.cleanup import delete_user_photos
 from goodstead.realtime import get_role_room, notify_change
-from goodstead.transactions import commit_transaction, run_after_commit
+from goodstead.transactions import commit_transaction
 
 
 def delete_account(user_id: uuid.UUID) -> None:
@@ -26,12 +24,8 @@ def delete_account(user_id: uuid.UUID) -> None:
 
 def purge_user(user_id: uuid.UUID) -> None:
     """Erase the user and their photos. Foreign keys delete or anonymise their other rows."""
-    asset_keys = db.session.scalars(
-        delete(MediaAsset).where(MediaAsset.uploader_id == user_id).returning(MediaAsset.key)
-    ).all()
+    delete_user_photos(user_id)
     db.session.execute(delete(User).where(User.id == user_id))
-    for key in asset_keys:
-        run_after_commit(partial(remove_asset_directory, key))
 
 
 def purge_due_users() -> None:

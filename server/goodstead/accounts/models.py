@@ -110,3 +110,13 @@ class PasswordReset(Base):
     failure_times: Mapped[list[datetime]] = mapped_column(
         ARRAY(DateTime(timezone=True)), default=list
     )
+
+
+class ResetCodeRequest(Base):
+    """A reset code that is still to be e-mailed. `email` need not belong to a user."""
+
+    __tablename__ = "reset_code_requests"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    requested_at: Mapped[datetime]
+    next_attempt_at: Mapped[datetime]

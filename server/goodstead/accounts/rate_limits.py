@@ -16,7 +16,7 @@ def get_email_key() -> str:
     """Return the normalised e-mail address, so that its spellings share one counter."""
     try:
         body = ResetCodeRequestSchema().load(request.get_json(silent=True) or {}, unknown=EXCLUDE)
-    except ValidationError:
+    except (ValidationError, RecursionError):
         return f"invalid:{request.remote_addr}"
     return str(body["email"])
 

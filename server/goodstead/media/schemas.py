@@ -46,7 +46,10 @@ class MediaAssetSchema(ResponseSchema):
     poster_url = fields.Method("get_poster_url", metadata=NULLABLE_STRING)
 
     def get_url(self, asset: MediaAsset) -> str | None:
-        return sign_media_url(asset.key, asset.kind) if asset.status is MediaStatus.READY else None
+        # A photo is served only through its post, which checks who may see it.
+        if asset.kind is MediaKind.IMAGE or asset.status is not MediaStatus.READY:
+            return None
+        return sign_media_url(asset.key, asset.kind)
 
     def get_poster_url(self, asset: MediaAsset) -> str | None:
         has_poster = asset.kind in (MediaKind.VIDEO, MediaKind.POSTER)

@@ -4,7 +4,7 @@ from goodstead.jobs import enqueue_after_commit
 from goodstead.media import cleanup, processing
 
 
-@shared_task(name="media.process_next_asset", queue="media")
+@shared_task(name="media.process_next_asset")
 def process_next_asset() -> None:
     """Run after each upload, and periodically to resume stalled work."""
     if claim := processing.claim_next_asset():

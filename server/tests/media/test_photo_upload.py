@@ -12,13 +12,15 @@ from sqlalchemy import select
 from goodstead.extensions import db
 from goodstead.media.models import MediaAsset
 from goodstead.media.uploads import UploadRequest
+from tests.community.factories import build_item_body
 from tests.media.files import create_image, list_media_directory, upload_file
 
 MAX_PHOTO_BYTES = 25_000_000
 
 
 def upload_and_download(client, data):
-    url = upload_file(client, data).json["url"]
+    body = build_item_body(imageKey=upload_file(client, data).json["key"])
+    url = client.post("/posts", json=body).json["photo"]["url"]
     return Image.open(io.BytesIO(client.get(url).data))
 
 
@@ -140,6 +142,10 @@ def test_photo_is_not_served_as_poster(member_client, anonymous_client):
     key = upload_file(member_client, create_image()).json["key"]
 
     assert anonymous_client.get(f"/posters/{key}").status_code == 404
+
+
+def test_uploaded_photo_has_no_url_of_its_own(member_client):
+    assert upload_file(member_client, create_image()).json["url"] is None
 
 
 def test_editor_cannot_read_member_photo(member_client, editor_client):

@@ -48,8 +48,10 @@ def test_periodic_task_processes_upload_whose_message_was_lost(queued_asset):
 
 
 def test_periodic_task_is_scheduled_on_media_queue(app):
-    assert process_next_asset.name in app.extensions["celery"].conf.beat_schedule
-    assert process_next_asset.queue == "media"
+    celery = app.extensions["celery"]
+
+    assert process_next_asset.name in celery.conf.beat_schedule
+    assert celery.amqp.router.route({}, process_next_asset.name)["queue"].name == "media"
 
 
 def test_source_is_not_served(queued_asset, anonymous_client):

@@ -1,6 +1,6 @@
 from typing import Any
 
-from goodstead.accounts import passwords, rate_limits, service, tokens
+from goodstead.accounts import passwords, rate_limits, reset_emails, service, tokens
 from goodstead.accounts.authentication import get_principal, require_role
 from goodstead.accounts.models import Role
 from goodstead.accounts.schemas import (
@@ -10,7 +10,7 @@ from goodstead.accounts.schemas import (
     RegistrationSchema,
     ResetCodeRequestSchema,
 )
-from goodstead.accounts.tasks import send_reset_code
+from goodstead.accounts.tasks import send_reset_codes
 from goodstead.api import Blueprint
 from goodstead.jobs import enqueue_after_commit
 
@@ -57,7 +57,8 @@ def sign_out() -> None:
 @blueprint.arguments(ResetCodeRequestSchema)
 @blueprint.response(204)
 def request_reset_code(email: str) -> None:
-    enqueue_after_commit(send_reset_code, email)
+    reset_emails.queue_reset_email(email)
+    enqueue_after_commit(send_reset_codes)
 
 
 @blueprint.post("/auth/reset-password")
