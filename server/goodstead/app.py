@@ -86,8 +86,11 @@ def create_app(config: Config, services: Services) -> Flask:
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
         RATELIMIT_STORAGE_URI=config.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": 1, "socket_timeout": 1},
-        RATELIMIT_KEY_PREFIX=config.redis_namespace,
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{config.redis_namespace}:limits",
+            "socket_connect_timeout": 1,
+            "socket_timeout": 1,
+        },
     )
     app.extensions["goodstead.config"] = config
     app.extensions["goodstead.services"] = services

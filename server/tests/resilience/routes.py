@@ -12,7 +12,7 @@ REFRESH_TOKEN_ROUTES = {"POST /auth/refresh", "POST /auth/logout"}
 ROLES_BY_ROUTE = {
     "GET /health/live": PUBLIC,
     "GET /health/ready": PUBLIC,
-    "GET /legal/{page}": PUBLIC,
+    "GET /legal/{page_name}": PUBLIC,
     "GET /media/{token}/{path}": PUBLIC,
     "GET /post-photos/{token}": PUBLIC,
     "GET /posters/{key}": PUBLIC,

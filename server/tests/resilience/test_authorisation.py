@@ -8,8 +8,6 @@ from flask_smorest.spec.plugins import FlaskPlugin
 
 from goodstead.accounts.export import export_member_data
 from goodstead.accounts.models import Role
-from goodstead.accounts.tokens import register_device
-from goodstead.extensions import db
 from tests.client import create_client
 from tests.factories import UserFactory, create_member
 from tests.resilience.routes import PUBLIC, ROLES_BY_ROUTE, create_headers
@@ -94,7 +92,9 @@ def test_role_is_refused_exactly_where_it_is_not_listed(anonymous_client, role):
     user = UserFactory(role=role) if role else None
     refusal_status = 403 if role else 401
 
-    statuses = {route: get_refusal_status(anonymous_client, route, user) for route in ROLES_BY_ROUTE}
+    statuses = {
+        route: get_refusal_status(anonymous_client, route, user) for route in ROLES_BY_ROUTE
+    }
 
     assert statuses == {
         route: None if role in roles else refusal_status for route, roles in ROLES_BY_ROUTE.items()

@@ -14,8 +14,7 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from dev.config import SERVER_DIRECTORY
-from goodstead.accounts.tokens import register_device
-from goodstead.extensions import db, limiter
+from goodstead.extensions import limiter
 from tests.resilience.routes import ROLES_BY_ROUTE, create_headers
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLES", "3"))
@@ -58,6 +57,6 @@ def test_responses_are_below_500_and_match_the_schema(app, schema, member_ids, r
     for route, roles in ROLES_BY_ROUTE.items():
         method, path = route.split()
         is_public = None in roles
-        if path not in schema or role not in roles or (user and is_public):
+        if path not in schema.raw_schema["paths"] or role not in roles or (user and is_public):
             continue
         check_operation(app, schema[path][method], create_headers(user, route), member_ids)

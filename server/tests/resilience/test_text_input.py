@@ -10,7 +10,12 @@ from tests.accounts.api_calls import sign_in
 from tests.factories import PASSWORD, create_member
 from tests.resilience.routes import create_headers
 
-TEXTS = ["👵🏽 👨‍👩‍👧 ♥", "مرحبا \u202eשלום", "<script>alert('&amp;')</script>", "'; DROP TABLE users; -- %s \\"]
+TEXTS = [
+    "👵🏽 👨‍👩‍👧 ♥",
+    "مرحبا \u202eשלום",
+    "<script>alert('&amp;')</script>",
+    "'; DROP TABLE users; -- %s \\",
+]
 UNSTORABLE_TEXTS = ["nul \x00 character", "surrogate \ud83d"]
 EMOJI = "👵"
 REGISTRATION = {"displayName": "Ann", "password": PASSWORD, "termsAccepted": True}
@@ -124,7 +129,9 @@ def test_resolution_note_is_returned_as_typed(member, coach_client, send_text):
 def test_equipment_is_returned_as_typed(editor_client):
     body = {**ARTICLE, "equipment": TEXTS}
 
-    assert editor_client.put(f"/editor/content/{uuid.uuid4()}", json=body).json["equipment"] == TEXTS
+    assert (
+        editor_client.put(f"/editor/content/{uuid.uuid4()}", json=body).json["equipment"] == TEXTS
+    )
 
 
 def test_password_can_hold_any_text(anonymous_client):
