@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Protocol
 
 PRODUCT_IDS = {"com.goodstead.app.premium.monthly", "com.goodstead.app.premium.yearly"}
-# A sync can make two store requests before it responds, and the app's own timeout is 15 seconds.
+# Well below the app's timeout of 15 seconds, because a sync can make several store requests.
 STORE_TIMEOUT_SECONDS = 6
 
 

@@ -69,3 +69,15 @@ test('Restore in Settings changes the Subscription row from Free to Premium', as
     await screen.findByRole('button', {name: 'Premium'}),
   ).toBeOnTheScreen();
 });
+
+test('a purchase clears an earlier "Nothing to restore"', async () => {
+  await openSubscription({active: false});
+  await pressButton('Restore purchases');
+  await screen.findByText('Nothing to restore');
+
+  await pressButton('See Premium plans');
+  await pressButton(/^Subscribe for/);
+
+  await screen.findByText('Yearly plan');
+  expect(screen.queryByText('Nothing to restore')).not.toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '../../../api/errors';
+import {useEntitlementQuery} from '../../../hooks/billingQueries';
 import type {useRestoreMutation} from '../../../hooks/purchaseQueries';
 import {getErrorMessage} from '../../../utils/errorMessages';
 import {AnnouncedNotice} from './AnnouncedNotice';
@@ -13,6 +14,7 @@ export function RestoreNotice({
   restoration: {data: entitlement, error},
 }: RestoreNoticeProps) {
   const {t} = useTranslation('billing');
+  const isActive = useEntitlementQuery().data?.active;
   if (error) {
     return (
       <AnnouncedNotice
@@ -26,7 +28,8 @@ export function RestoreNotice({
       />
     );
   }
-  if (!entitlement) {
+  // A later purchase or expiry makes the result out of date.
+  if (!entitlement || entitlement.active !== isActive) {
     return null;
   }
   return entitlement.active ? (
