@@ -22,17 +22,6 @@ import {
 } from '../../../jest/video';
 import {navigationRef} from '../../navigation/navigators';
 
-// Only the route matters here, not the store's plans.
-jest.mock('../../navigation/groups/billingScreens', () => {
-  const {Stack} = require('../../navigation/navigators');
-  return {
-    billingScreens: require('react/jsx-runtime').jsx(Stack.Screen, {
-      name: 'Paywall',
-      children: () => null,
-    }),
-  };
-});
-
 jest.useFakeTimers();
 
 beforeEach(mockPlayerApi);
