@@ -18,10 +18,6 @@ import {
   seekMock,
 } from '../../../jest/video';
 
-jest.mock('../../navigation/groups/billingScreens', () =>
-  require('../../../jest/billingScreensMock'),
-);
-
 const episode = createSpaceItem('audio', {title: 'Sleep', spaceId: 'podcasts'});
 const otherEpisode = createSpaceItem('audio', {
   title: 'Protein',

@@ -6,10 +6,6 @@ import {getCurrentRoute, mockLibraryApi, openTab} from '../../../jest/library';
 import {setConnected} from '../../../jest/network';
 import {renderApp} from '../../../jest/renderApp';
 
-jest.mock('../../navigation/groups/billingScreens', () =>
-  require('../../../jest/billingScreensMock'),
-);
-
 const video = createContentItem({title: 'Tall and steady'});
 const premiumVideo = createContentItem({title: 'Tightrope', premium: true});
 const unsafeVideo = createContentItem({

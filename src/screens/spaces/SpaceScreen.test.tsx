@@ -10,10 +10,6 @@ import {
 import {setConnected} from '../../../jest/network';
 import {renderApp} from '../../../jest/renderApp';
 
-jest.mock('../../navigation/groups/billingScreens', () =>
-  require('../../../jest/billingScreensMock'),
-);
-
 const HEALTH_NOTICE = /health guidance, not a diagnosis/;
 const article = createSpaceItem('article', {title: 'Strong bones'});
 

@@ -18,10 +18,6 @@ import {renderApp, startApp} from '../../../jest/renderApp';
 import {createTestServices} from '../../../jest/services';
 import {blobUtilFileStorage} from '../../native/fileStorage/blobUtilFileStorage';
 
-jest.mock('../../navigation/groups/billingScreens', () =>
-  require('../../../jest/billingScreensMock'),
-);
-
 jest.mock('react-native-blob-util', () =>
   require('../../../jest/blobUtilMock'),
 );
