@@ -5,8 +5,9 @@ import socket
 import subprocess
 import sys
 import time
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 
+import requests
 from sqlalchemy import make_url
 
 from dev.config import SERVER_DIRECTORY
@@ -32,7 +33,7 @@ def wait_until(condition):
 def run_process(command, **popen_options):
     with subprocess.Popen(command, **popen_options) as process:
         try:
-            yield
+            yield process
         finally:
             process.terminate()
 
@@ -52,10 +53,27 @@ def run_server_module(config, arguments, **popen_options):
 
 
 @contextmanager
+def run_api_process(config):
+    """Serve the API and its sockets from a new process group. Yield its leader and the base URL."""
+    with ExitStack() as stack:
+        with socket.create_server(("127.0.0.1", 0)) as listener:
+            url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+            arguments = ["gunicorn", "dev.wsgi:app", "--no-control-socket", "--worker-class=gevent"]
+            arguments += ["--graceful-timeout=1", f"--bind=fd://{listener.fileno()}"]
+            process = stack.enter_context(
+                run_server_module(config, arguments, pass_fds=[listener.fileno()], process_group=0)
+            )
+        # Returns once the server has started.
+        requests.get(f"{url}/health/live", timeout=TIMEOUT_SECONDS)
+        yield process, url
+
+
+@contextmanager
 def run_api_server(config):
-    """Serve the API and its sockets, and yield the base URL."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        arguments = ["gunicorn", "dev.wsgi:app", "--no-control-socket", "--worker-class=gevent"]
-        arguments += ["--graceful-timeout=1", f"--bind=fd://{listener.fileno()}"]
-        with run_server_module(config, arguments, pass_fds=[listener.fileno()]):
-            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+    with run_api_process(config) as (_, url):
+        yield url
+
+
+def run_redis_server(port, data_directory):
+    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+    return run_process(command, cwd=data_directory)

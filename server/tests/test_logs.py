@@ -35,3 +35,14 @@ def test_exception_is_logged_without_its_message(read_log_entries):
     logging.getLogger("test").error("send failed", exc_info=ValueError("ann@example.com"))
 
     assert "ann@example.com" not in json.dumps(read_log_entries())
+
+
+def test_failed_task_is_logged_without_its_message(app, read_log_entries):
+    @app.extensions["celery"].task
+    def raise_error(email):
+        raise ValueError(email)
+
+    raise_error.apply(["ann@example.com"], throw=False)
+
+    assert read_log_entries()[-1]["exception"] == "ValueError"
+    assert "ann@example.com" not in json.dumps(read_log_entries())

@@ -16,7 +16,7 @@ from tests.factories import ContentItemFactory
 from tests.processes import (
     find_free_port,
     run_api_server,
-    run_process,
+    run_redis_server,
     run_server_module,
     wait_until,
 )
@@ -37,8 +37,6 @@ def outage_config(migrated_app, config, redis_port):
 @pytest.fixture(scope="module")
 def api_url(outage_config):
     with run_api_server(outage_config) as url:
-        # Returns once the server has started.
-        requests.get(url)
         yield url
 
 
@@ -80,11 +78,10 @@ def test_flag_raised_while_redis_is_down_is_emailed_when_it_returns(
     member, coach, api_url, outage_config, redis_port, tmp_path
 ):
     worker_arguments = ["celery", "--app=dev.wsgi:celery", "worker", "--beat", "--pool=threads"]
-    redis_command = ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port)]
     raise_flag(member, api_url)
 
     with (
-        run_process(redis_command, cwd=tmp_path),
+        run_redis_server(redis_port, tmp_path),
         run_server_module(outage_config, [*worker_arguments, f"--schedule={tmp_path}/beat"]),
     ):
         wait_until(list_emailed_user_ids)

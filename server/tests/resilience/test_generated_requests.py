@@ -44,7 +44,8 @@ def check_operation(app, operation, headers, stored_ids):
         for name in stored_ids.keys() & (case.path_parameters or {}).keys():
             case.path_parameters[name] = stored_ids[name]
         with app.app_context():
-            response = case.call(headers=headers)
+            # The WSGI transport does not decompress.
+            response = case.call(headers={**headers, "Accept-Encoding": "identity"})
         case.validate_response(response, checks=[not_a_server_error, response_schema_conformance])
 
     check_case()
