@@ -17,7 +17,11 @@ export class TokenManager {
   constructor(private readonly options: TokenManagerOptions) {}
 
   getTokens(): Promise<Tokens | null> {
-    this.tokens ??= this.options.storage.load();
+    this.tokens ??= this.options.storage.load().catch(() => {
+      // A locked keychain fails only until the phone is unlocked, so the next call reads it again.
+      this.tokens = undefined;
+      throw new ApiError('token_storage_error');
+    });
     return this.tokens;
   }
 
@@ -40,7 +44,11 @@ export class TokenManager {
   }
 
   private async runRefresh(): Promise<void> {
+    const {generation} = this;
     const tokens = await this.getTokens();
+    if (generation !== this.generation) {
+      throw new ApiError('cancelled');
+    }
     try {
       const {accessToken, refreshToken} = await this.options.requestRefresh(
         tokens?.refreshToken ?? '',

@@ -63,3 +63,25 @@ test('discards a response that arrives after the user changed', async () => {
     code: 'cancelled',
   });
 });
+
+test('does not refresh the tokens of a user who has signed out', async () => {
+  apiMock.onPost('/auth/refresh').reply(200, NEW_TOKENS);
+  const refresh = getTokenManager().refreshTokens();
+
+  getTokenManager().replaceTokens(null);
+
+  await expect(refresh).rejects.toMatchObject({code: 'cancelled'});
+  expect(await getTokenManager().getTokens()).toBeNull();
+});
+
+test('reads the keychain again after a failed read', async () => {
+  const services = createTestServices();
+  await services.tokenStorage.save(NEW_TOKENS);
+  jest
+    .spyOn(services.tokenStorage, 'load')
+    .mockRejectedValueOnce(new Error('locked'));
+  configureApiClient(services, onRefreshRejected);
+  await expect(apiClient.get('/profile')).rejects.toMatchObject({status: null});
+
+  await expect(apiClient.get('/profile')).resolves.toMatchObject({status: 200});
+});

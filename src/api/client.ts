@@ -56,9 +56,9 @@ function assertSameUser(config?: AxiosRequestConfig): void {
 
 apiClient.interceptors.request.use(async config => {
   config.tokenGeneration ??= tokenManager.generation;
-  const tokens = await tokenManager.getTokens();
+  const tokens = config.skipAuth ? null : await tokenManager.getTokens();
   assertSameUser(config);
-  if (tokens && !config.skipAuth) {
+  if (tokens) {
     config.headers.Authorization = `Bearer ${tokens.accessToken}`;
   }
   return config;

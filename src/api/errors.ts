@@ -6,7 +6,7 @@ export class ApiError extends Error {
   name = 'ApiError';
 
   constructor(
-    /** The server's error code, or `network_error`, `timeout`, `cancelled` or `server_error`. */
+    /** The server's error code, or one of the app's own, such as `network_error` or `timeout`. */
     readonly code: string,
     /** The HTTP status, or null if no response arrived. */
     readonly status: number | null = null,

@@ -47,6 +47,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     key: 'queries',
   }),
   maxAge: Infinity,
+  // Increase this when a persisted response changes shape; the stored cache is then discarded.
+  buster: '1',
   dehydrateOptions: {
     // The default would drop a query's data from storage when a refetch fails.
     shouldDehydrateQuery: query =>

@@ -30,10 +30,14 @@ export function startAuthSession({
 
 export function signOut(): AppThunk {
   return async dispatch => {
-    const tokens = await getTokenManager().getTokens();
+    const tokenManager = getTokenManager();
+    const tokens = await tokenManager.getTokens().catch(() => null);
     dispatch(authSessionEnded());
-    await getTokenManager().replaceTokens(null);
-    await dispatch(clearUserData());
+    try {
+      await tokenManager.replaceTokens(null);
+    } finally {
+      await dispatch(clearUserData());
+    }
     if (tokens) {
       // Signing out works offline: a token that is not revoked has been erased, and expires.
       revokeAuthSession(tokens.refreshToken).catch(() => {});
