@@ -21,6 +21,7 @@ export function createTestServices() {
     notificationScheduler: new FakeNotificationScheduler(),
     PdfViewer: FakePdfViewer,
     purchases: new FakePurchases(new InMemoryAccountStorage()),
+    screenReader: {moveFocus: jest.fn()},
     tokenStorage: new InMemoryTokenStorage(),
   };
 }

@@ -25,5 +25,7 @@ export const browserServices: AppServices = {
   notificationScheduler: new BrowserNotificationScheduler(),
   PdfViewer: BrowserPdfViewer,
   purchases: fakePurchases,
+  // A browser has no screen reader focus apart from the keyboard's.
+  screenReader: {moveFocus() {}},
   tokenStorage: browserTokenStorage,
 };

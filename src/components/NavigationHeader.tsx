@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
+import {ScreenTitle} from './ScreenTitle';
 
 interface NavigationHeaderProps {
   title?: string;
@@ -32,9 +32,9 @@ export function NavigationHeader({
       />
       <View className="flex-1">
         {title && (
-          <Text variant="heading" maxScale={1.4}>
+          <ScreenTitle variant="heading" maxScale={1.4}>
             {title}
-          </Text>
+          </ScreenTitle>
         )}
       </View>
       {action}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {ScreenTitle} from './ScreenTitle';
 import {Text} from './Text';
 
 interface ScreenHeaderProps {
@@ -13,7 +14,7 @@ export function ScreenHeader({title, subtitle, action}: ScreenHeaderProps) {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2">
       <View className="max-w-full pl-1">
-        <Text variant="title">{title}</Text>
+        <ScreenTitle variant="title">{title}</ScreenTitle>
         {subtitle && <Text variant="label">{subtitle}</Text>}
       </View>
       {action}

@@ -25,7 +25,8 @@ export function SeekBar({timeline, durationSec, onSeek}: SeekBarProps) {
   return (
     <View>
       <Slider
-        aria-label={t('timeline.label')}
+        // The native slider ignores aria-label.
+        accessibilityLabel={t('timeline.label')}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationSec)}
         aria-valuenow={positionSec}

@@ -43,6 +43,7 @@ export function Sheet({
       onRequestClose={onClose}>
       <ThemeScope isDark={isDark}>
         <Pressable
+          accessible={false}
           aria-hidden
           tabIndex={-1}
           onPress={onClose}

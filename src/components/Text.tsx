@@ -1,3 +1,4 @@
+import type {ComponentRef, Ref} from 'react';
 import {
   // eslint-disable-next-line no-restricted-imports
   Text as NativeText,
@@ -11,7 +12,10 @@ import {
 } from '../themes/typography';
 import {useTheme} from '../themes/useTheme';
 
+export type TextInstance = ComponentRef<typeof NativeText>;
+
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<TextInstance>;
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

@@ -8,6 +8,7 @@ import {blobUtilFileUploader} from './fileUploader/blobUtilFileUploader';
 import {expoKeepAwake} from './keepAwake/expoKeepAwake';
 import {NotifeeNotificationScheduler} from './notifications/NotifeeNotificationScheduler';
 import {NativePdfViewer} from './pdfViewer/NativePdfViewer';
+import {nativeScreenReader} from './screenReader/nativeScreenReader';
 import type {AppServices} from './services';
 import {keychainTokenStorage} from './tokenStorage/keychainTokenStorage';
 
@@ -31,6 +32,7 @@ export function createNativeServices({
     keepAwake: expoKeepAwake,
     notificationScheduler: new NotifeeNotificationScheduler(),
     PdfViewer: NativePdfViewer,
+    screenReader: nativeScreenReader,
     tokenStorage: keychainTokenStorage,
   };
 }

@@ -8,6 +8,7 @@ import type {KeepAwake} from './keepAwake/KeepAwake';
 import type {NotificationScheduler} from './notifications/NotificationScheduler';
 import type {PdfViewer} from './pdfViewer/PdfViewer';
 import type {Purchases} from './purchases/Purchases';
+import type {ScreenReader} from './screenReader/ScreenReader';
 import type {TokenStorage} from './tokenStorage/TokenStorage';
 
 /** What an entry point provides: the API's address and the libraries that need a phone. */
@@ -22,6 +23,7 @@ export interface AppServices {
   notificationScheduler: NotificationScheduler;
   PdfViewer: PdfViewer;
   purchases: Purchases;
+  screenReader: ScreenReader;
   tokenStorage: TokenStorage;
 }
 

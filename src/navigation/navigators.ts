@@ -12,6 +12,8 @@ export const Tab = createBottomTabNavigator<TabParamList>();
 export const stackScreenOptions: NativeStackNavigationOptions = {
   headerShown: false,
   orientation: 'portrait',
+  // From iOS 26 a swipe anywhere goes back by default, which competes with the seek bar.
+  fullScreenGestureEnabled: false,
 };
 
 /** For navigation from outside a screen, such as a tap on a notification. */

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Step} from '../../utils/questionnaire';
+import {ScreenTitle} from '../ScreenTitle';
 import {Text} from '../Text';
 import {AgeStep} from './AgeStep';
 import {AvailabilityStep} from './AvailabilityStep';
@@ -27,7 +28,7 @@ export function QuestionnaireStep({
   return (
     <>
       <View className="gap-2 px-1 pb-1 pt-2">
-        <Text variant="title">{t(`${step}.title`)}</Text>
+        <ScreenTitle variant="title">{t(`${step}.title`)}</ScreenTitle>
         <Text color="textSecondary">{t(`${step}.subtitle`)}</Text>
       </View>
       <StepComponent {...stepProps} />

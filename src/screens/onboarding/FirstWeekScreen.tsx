@@ -5,6 +5,7 @@ import {NoticeBanner} from '../../components/NoticeBanner';
 import {QueryFallback} from '../../components/QueryFallback';
 import {SceneImage} from '../../components/SceneImage';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {ScreenTitle} from '../../components/ScreenTitle';
 import {Text} from '../../components/Text';
 import {useProgrammeQuery} from '../../hooks/programmeQueries';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
@@ -59,9 +60,9 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
       }>
       <SceneImage scene="coach" height={140} />
       <View className="gap-1.5">
-        <Text variant="title" className="text-center">
+        <ScreenTitle variant="title" className="text-center">
           {getTitle()}
-        </Text>
+        </ScreenTitle>
         {sessions.length > 0 && (
           <Text className="px-4 text-center">
             {t(

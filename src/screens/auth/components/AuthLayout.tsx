@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {NavigationHeader} from '../../../components/NavigationHeader';
 import {ScrollScreen} from '../../../components/ScrollScreen';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
 
 interface AuthLayoutProps {
@@ -21,7 +22,7 @@ export function AuthLayout({
   return (
     <ScrollScreen background="gradient" header={<NavigationHeader />}>
       <View className="gap-2 px-1 pb-2 pt-3">
-        <Text variant="display">{title}</Text>
+        <ScreenTitle variant="display">{title}</ScreenTitle>
         <Text>{subtitle}</Text>
       </View>
       <Card className="gap-4">{children}</Card>

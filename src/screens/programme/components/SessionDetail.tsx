@@ -11,7 +11,7 @@ import {IconButton} from '../../../components/IconButton';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import {SessionStatusBadge} from '../../../components/SessionStatusBadge';
-import {Text} from '../../../components/Text';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {FeelingCheck} from './FeelingCheck';
 import {SessionActions} from './SessionActions';
 import {SessionFacts} from '../../../components/SessionFacts';
@@ -55,7 +55,7 @@ export function SessionDetail({content, session, care}: SessionDetailProps) {
         {session && session.status !== 'planned' && (
           <SessionStatusBadge status={session.status} />
         )}
-        <Text variant="title">{content.title}</Text>
+        <ScreenTitle variant="title">{content.title}</ScreenTitle>
       </View>
       <OfflineBanner message={t('offline.streaming')} />
       {care && <DoctorFirstNotice care={care} />}
