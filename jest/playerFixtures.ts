@@ -1,4 +1,6 @@
-import {apiMock} from './apiMock';
+import {waitFor} from '@testing-library/react-native';
+import {navigationRef} from '../src/navigation/navigators';
+import {apiMock, getRequestBodies} from './apiMock';
 import {createContentItem} from './factories';
 import {navigateTo, renderApp} from './renderApp';
 import {loadVideo} from './video';
@@ -46,4 +48,14 @@ export async function renderPlayer() {
   const services = await renderApp();
   await openLoadedPlayer();
   return services;
+}
+
+export async function waitForPosts(path, expectedBodies) {
+  await waitFor(() =>
+    expect(getRequestBodies('post', path)).toMatchObject(expectedBodies),
+  );
+}
+
+export async function waitForRoute(name) {
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(name));
 }

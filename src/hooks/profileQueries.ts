@@ -10,12 +10,11 @@ import {
   saveProfile,
   updateProfile,
 } from '../api/profile';
+import {programmeKeys} from '../query/programmeCache';
 import {useCurrentUser} from './useCurrentUser';
 
 export const profileKeys = {all: ['profile']} as const;
 
-// programmeQueries imports this module, so importing its keys would create a require cycle.
-const PROGRAMME_KEY = ['programme'];
 // Mutations of one scope run in order, so the last response holds the newest profile.
 const PROFILE_SCOPE = {id: 'profile'};
 
@@ -46,7 +45,7 @@ export function useProfileSaveMutation() {
     onSuccess: async profile => {
       await cacheSavedProfile(queryClient, profile);
       // Removed rather than invalidated, so that a week planned for earlier answers never shows.
-      queryClient.removeQueries({queryKey: PROGRAMME_KEY});
+      queryClient.removeQueries({queryKey: programmeKeys.all});
     },
   });
 }
@@ -59,7 +58,7 @@ export function useProfileUpdateMutation() {
     scope: PROFILE_SCOPE,
     onSuccess: async profile => {
       await cacheSavedProfile(queryClient, profile);
-      queryClient.invalidateQueries({queryKey: PROGRAMME_KEY});
+      queryClient.invalidateQueries({queryKey: programmeKeys.all});
     },
   });
 }

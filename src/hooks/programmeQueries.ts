@@ -1,5 +1,4 @@
 import {
-  type QueryClient,
   skipToken,
   useMutation,
   useQuery,
@@ -19,23 +18,12 @@ import {
   setSessionSkipped,
   swapSession,
 } from '../api/programme';
-import {addSessionLog, type SessionLog} from '../utils/programme';
+import {applyCareChanges, programmeKeys} from '../query/programmeCache';
+import {addSessionLog} from '../utils/programme';
 import {showErrorToast} from '../utils/toast';
 import {profileKeys} from './profileQueries';
 import {usePendingSessionLogs} from './sessionLogQueries';
 import {useOutboxEntries} from './useOutbox';
-
-export const programmeKeys = {
-  all: ['programme'],
-  current: ['programme', 'current'],
-  week: (weekStart: string | null) => ['programme', 'week', weekStart],
-  gentlerAlternative: (contentId: string, plannedSessionId?: string) => [
-    'programme',
-    'gentlerAlternative',
-    contentId,
-    plannedSessionId,
-  ],
-} as const;
 
 /** The current week, including the sessions and reports that are still in the outbox. */
 export function useProgrammeQuery() {
@@ -74,18 +62,6 @@ export function useGentlerAlternativeQuery(
     queryFn: () => fetchGentlerAlternative(contentId, plannedSessionId),
     gcTime: 0,
   });
-}
-
-/** Keeps a sent log on screen after it leaves the outbox, even if the refetch fails. */
-export async function applySessionLog(
-  queryClient: QueryClient,
-  log: SessionLog,
-): Promise<void> {
-  queryClient.setQueryData<Programme>(
-    programmeKeys.current,
-    programme => programme && addSessionLog(programme, log),
-  );
-  await queryClient.invalidateQueries({queryKey: programmeKeys.all});
 }
 
 /**
@@ -149,14 +125,7 @@ function useCareMutation<Variables>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess() {
-      queryClient.setQueryData<Programme>(
-        programmeKeys.current,
-        programme =>
-          programme && {...programme, care: {...programme.care, [key]: null}},
-      );
-      queryClient.invalidateQueries({queryKey: programmeKeys.all});
-    },
+    onSuccess: () => applyCareChanges(queryClient, {[key]: null}),
     onError: showErrorToast,
   });
 }

@@ -8,8 +8,8 @@ import {
 import {hasErrorCode} from '../api/errors';
 import type {Purchase, Purchases} from '../native/purchases/Purchases';
 import {useServices} from '../native/services';
+import {programmeKeys} from '../query/programmeCache';
 import {entitlementQueryOptions, useEntitlementCheck} from './billingQueries';
-import {programmeKeys} from './programmeQueries';
 
 const purchaseKeys = {
   plans: ['purchases', 'plans'],

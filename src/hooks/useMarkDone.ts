@@ -15,6 +15,10 @@ export function useMarkDone() {
   const dispatch = useAppDispatch();
   const {recordCompletion} = useSessionRecorder();
   return function markDone({content, plannedSessionId}: DoneSession): void {
+    // The second tap of a double tap arrives while the rating slides in.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const log = recordCompletion(
       {contentId: content.id, plannedSessionId},
       content.durationSec ?? 0,

@@ -9,6 +9,7 @@ import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
 import {usePurchaseSync} from '../hooks/purchaseQueries';
 import {useProfileSync} from '../hooks/useProfileSync';
+import {useRatingDraftRecovery} from '../hooks/useRatingDraft';
 import {useReminders} from '../hooks/useReminders';
 import {useOwnThreadId, useThreadQuery} from '../hooks/chatQueries';
 import {ChatScreen} from '../screens/chat/ChatScreen';
@@ -64,6 +65,7 @@ function MemberTabs() {
 export function MemberNavigator() {
   useProfileSync();
   usePurchaseSync();
+  useRatingDraftRecovery();
   useReminders();
   return (
     <ContentAccessProvider>

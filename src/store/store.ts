@@ -22,6 +22,7 @@ import {notificationsSlice} from './notificationsSlice';
 import {outboxSlice} from './outbox/outboxSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {programmeSlice} from './programmeSlice';
+import {ratingDraftSlice} from './ratingDraftSlice';
 
 /** Increase this, and add a migration under the new number, when a slice changes shape. */
 const STATE_VERSION = 1;
@@ -36,6 +37,7 @@ const sliceReducer = combineSlices(
   outboxSlice,
   preferencesSlice,
   programmeSlice,
+  ratingDraftSlice,
 );
 
 export type RootState = ReturnType<typeof sliceReducer>;

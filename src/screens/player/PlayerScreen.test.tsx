@@ -84,6 +84,14 @@ describe('controls', () => {
     await waitForVideoProps({rate: 0.75});
   });
 
+  test('the video stops while the speed is being chosen', async () => {
+    await renderPlayer();
+
+    await pressButton('Speed 1×');
+
+    await waitForVideoProps({paused: true});
+  });
+
   test('the screen stays on only while the video plays', async () => {
     const {keepAwake} = await renderPlayer();
     expect(keepAwake.isActive).toBe(true);

@@ -5,11 +5,12 @@ import type {SessionLogInput} from '../../api/sessionLogs';
 import {Button} from '../../components/Button';
 import {Footer} from '../../components/Footer';
 import {Screen} from '../../components/Screen';
-import {UnsavedChangesDialog} from '../../components/UnsavedChangesDialog';
 import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useOutbox} from '../../hooks/useOutbox';
+import {useSubmitRatingDraft} from '../../hooks/useRatingDraft';
 import type {RootScreenProps} from '../../navigation/types';
+import {ratingDraftChanged} from '../../store/ratingDraftSlice';
+import {useAppDispatch} from '../../store/store';
 import {MIN_FLAGGED_PAIN, MIN_MODERATE_PAIN} from '../../utils/pain';
 import {showToast} from '../../utils/toast';
 import {EffortScale} from './components/EffortScale';
@@ -24,6 +25,11 @@ const SCROLL_MARGIN = 140;
 
 type Rating = Pick<SessionLogInput, 'effort' | 'pain' | 'painArea'>;
 
+function needsPainArea({pain}: Rating): boolean {
+  return (pain ?? 0) >= MIN_MODERATE_PAIN;
+}
+
+/** Every way of leaving saves the answers, so that a pain rating always reaches the coach. */
 export function SessionRatingScreen({
   navigation,
   route,
@@ -31,38 +37,37 @@ export function SessionRatingScreen({
   const {log} = route.params;
   const {t} = useTranslation('player', {keyPrefix: 'rating'});
   const isOnline = useIsOnline();
-  const sessionLogs = useOutbox('saveSessionLog');
+  const dispatch = useAppDispatch();
+  const submitDraft = useSubmitRatingDraft();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentContainerStyle = useContentContainerStyle({hasFooter: true});
-  const [{effort, pain, painArea}, setRating] = useState<Rating>({});
-  const [isSaved, setIsSaved] = useState(false);
+  const [rating, setRating] = useState<Rating>({});
 
+  const {effort, pain, painArea} = rating;
   const hasAnswer = effort !== undefined || pain !== undefined;
-  const asksForArea = (pain ?? 0) >= MIN_MODERATE_PAIN;
+  const asksForArea = needsPainArea(rating);
   const raisesFlag = (pain ?? 0) >= MIN_FLAGGED_PAIN;
 
   function updateRating(changes: Rating): void {
-    setRating(rating => ({...rating, ...changes}));
-  }
-
-  function saveRating(): void {
-    sessionLogs.enqueue({
-      ...log,
-      effort,
-      pain,
-      painArea: asksForArea ? painArea : undefined,
-    });
-    const flagMessage = t(isOnline ? 'savedWithFlag' : 'savedWithFlagOffline');
-    showToast(raisesFlag ? flagMessage : t('saved'));
-    setIsSaved(true);
-  }
-
-  // Leaving waits for the render in which UnsavedChangesDialog stops blocking it.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.popToTop();
+    const newRating = {...rating, ...changes};
+    if (!needsPainArea(newRating)) {
+      delete newRating.painArea;
     }
-  }, [isSaved, navigation]);
+    setRating(newRating);
+    dispatch(ratingDraftChanged({...log, ...newRating}));
+  }
+
+  useEffect(() => {
+    if (hasAnswer) {
+      return navigation.addListener('beforeRemove', () => {
+        submitDraft();
+        const flagMessage = t(
+          isOnline ? 'savedWithFlag' : 'savedWithFlagOffline',
+        );
+        showToast(raisesFlag ? flagMessage : t('saved'));
+      });
+    }
+  }, [hasAnswer, isOnline, navigation, raisesFlag, submitDraft, t]);
 
   return (
     <Screen>
@@ -102,7 +107,7 @@ export function SessionRatingScreen({
         {hasAnswer ? (
           <Button
             label={t(raisesFlag ? 'saveAndTellCoach' : 'save')}
-            onPress={saveRating}
+            onPress={navigation.popToTop}
           />
         ) : (
           <Button
@@ -112,7 +117,6 @@ export function SessionRatingScreen({
           />
         )}
       </Footer>
-      <UnsavedChangesDialog hasUnsavedChanges={hasAnswer && !isSaved} />
     </Screen>
   );
 }

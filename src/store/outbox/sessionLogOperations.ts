@@ -4,18 +4,17 @@ import {
   type SessionLogInput,
   type UnwellReport,
 } from '../../api/sessionLogs';
-import {applySessionLog, programmeKeys} from '../../hooks/programmeQueries';
 import {progressKeys} from '../../hooks/progressQueries';
+import {applyCareChanges, applySessionLog} from '../../query/programmeCache';
 import type {OutboxOperation} from './OutboxOperation';
+
+// Neither operation awaits its refetches, which would delay the next rating or report in the queue.
 
 export const saveSessionLogOperation: OutboxOperation<SessionLogInput> = {
   queue: 'sessionLogs',
   async send(log, {queryClient}) {
-    const savedLog = await saveSessionLog(log);
-    await Promise.all([
-      applySessionLog(queryClient, savedLog),
-      queryClient.invalidateQueries({queryKey: progressKeys.all}),
-    ]);
+    applySessionLog(queryClient, await saveSessionLog(log));
+    queryClient.invalidateQueries({queryKey: progressKeys.all});
   },
 };
 
@@ -23,9 +22,7 @@ export const reportUnwellOperation: OutboxOperation<UnwellReport> = {
   queue: 'sessionLogs',
   async send(report, {queryClient}) {
     await reportUnwell(report);
-    await Promise.all([
-      queryClient.invalidateQueries({queryKey: programmeKeys.all}),
-      queryClient.invalidateQueries({queryKey: progressKeys.all}),
-    ]);
+    applyCareChanges(queryClient, {doctorFirstReason: 'unwell'});
+    queryClient.invalidateQueries({queryKey: progressKeys.all});
   },
 };

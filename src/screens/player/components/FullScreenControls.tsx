@@ -47,6 +47,7 @@ export function FullScreenControls({
       </View>
       <ScrollView contentContainerStyle={{flexGrow: 1, gap: 8}}>
         <Pressable
+          accessible={false}
           aria-hidden
           tabIndex={-1}
           className="grow"

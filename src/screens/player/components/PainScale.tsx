@@ -48,7 +48,8 @@ export function PainScale({title, pain, onChange}: PainScaleProps) {
                 className={isLargeText ? '' : 'w-[84px]'}>
                 {t(`bands.${name}`)}
               </Text>
-              <View className="grow flex-row gap-1.5">
+              <View
+                className={`flex-row gap-1.5 ${isLargeText ? '' : 'flex-1'}`}>
                 {values.map(value => (
                   <ChoiceButton
                     key={value}

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {ContentItem} from '../../../api/content';
 import {Badge} from '../../../components/Badge';
 import {IconButton} from '../../../components/IconButton';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
 import {formatSessionDetails} from '../../../utils/programme';
 
@@ -30,9 +31,9 @@ export function PlayerHeader({content, isDone}: PlayerHeaderProps) {
       />
       {content && (
         <View className="flex-1">
-          <Text role="heading" variant="subheading" maxScale={1.2}>
+          <ScreenTitle variant="subheading" maxScale={1.2}>
             {content.title}
-          </Text>
+          </ScreenTitle>
           {isDone ? (
             <Badge label={t('rating.doneTitle')} tone="success" icon={Check} />
           ) : (

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import type {SessionLogInput} from '../../../api/sessionLogs';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
 import {useCatalogueItem} from '../../../hooks/contentQueries';
 import {useTheme} from '../../../themes/useTheme';
@@ -27,9 +28,9 @@ export function RatingHeader({log, onClose}: RatingHeaderProps) {
         </View>
       )}
       <View className="flex-1">
-        <Text variant="heading">
+        <ScreenTitle variant="heading">
           {t(log.stoppedEarly ? 'rating.stoppedTitle' : 'rating.doneTitle')}
-        </Text>
+        </ScreenTitle>
         {content && (
           <Text variant="label" color="textSecondary">
             {joinDetails(

@@ -52,6 +52,8 @@ export function SessionPlayer(params: PlayerProps['route']['params']) {
       <VideoFrame
         playback={playback}
         speed={speed}
+        // If the video ended behind the sheet, iOS could not present the next dialog.
+        isSuspended={isChoosingSpeed}
         isFullScreen={isFullScreen}
       />
       <Controls session={session}>

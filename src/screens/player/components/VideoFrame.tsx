@@ -8,12 +8,15 @@ import {useTheme} from '../../../themes/useTheme';
 interface VideoFrameProps {
   playback: MediaPlayback;
   speed: number;
+  /** Stops the video without changing whether the member has paused it. */
+  isSuspended: boolean;
   isFullScreen: boolean;
 }
 
 export function VideoFrame({
   playback: {content, status, videoProps},
   speed,
+  isSuspended,
   isFullScreen,
 }: VideoFrameProps) {
   const {t} = useTranslation('player');
@@ -26,6 +29,7 @@ export function VideoFrame({
       {videoProps && (
         <Video
           {...videoProps}
+          paused={videoProps.paused || isSuspended}
           rate={speed}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
@@ -42,7 +46,8 @@ export function VideoFrame({
         <View className="absolute inset-0 items-center justify-center">
           <View className="rounded-full bg-background p-4">
             <ActivityIndicator
-              aria-label={t('status.loading')}
+              accessible
+              accessibilityLabel={t('status.loading')}
               size="large"
               color={colors.primary}
             />
