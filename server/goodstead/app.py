@@ -74,7 +74,6 @@ def create_app(config: Config, services: Services) -> Flask:
     app = Application("goodstead", static_folder=None)
     app.config.update(
         OPENAPI_SETTINGS,
-        SECRET_KEY=config.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=config.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={

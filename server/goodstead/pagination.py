@@ -4,14 +4,15 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from operator import attrgetter
 from typing import Any, Generic, NamedTuple, TypeVar
 
 from marshmallow import ValidationError, fields, validate
-from sqlalchemy import Select, asc, desc, tuple_
+from sqlalchemy import Integer, Select, asc, bindparam, desc, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from goodstead.extensions import db
 from goodstead.schemas import MAX_PAGE_SIZE, ClientTime, RequestSchema
+from goodstead.statements import execute_statement
 
 ItemT = TypeVar("ItemT")
 
@@ -41,25 +42,36 @@ class PageQuerySchema(RequestSchema):
     limit = fields.Integer(load_default=20, validate=validate.Range(1, MAX_PAGE_SIZE))
 
 
-def fetch_page(
-    statement: Select[*tuple[Any, ...]],
-    time_column: InstrumentedAttribute[Any],
-    id_column: InstrumentedAttribute[Any],
-    cursor: Cursor | None,
-    limit: int,
-    *,
-    oldest_first: bool = False,
-) -> Page[Any]:
-    """Return the rows after `cursor`. `statement` must select `time_column` and `id_column`."""
-    if cursor:
+class PagedStatement:
+    """`statement`, prepared for paging. It must select `time_column` and `id_column`."""
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        time_column: InstrumentedAttribute[Any],
+        id_column: InstrumentedAttribute[Any],
+        *,
+        oldest_first: bool = False,
+    ) -> None:
+        self.get_key = attrgetter(time_column.key, id_column.key)
+        direction = asc if oldest_first else desc
+        self.first_page = statement.order_by(direction(time_column), direction(id_column)).limit(
+            bindparam("row_count", type_=Integer)
+        )
         key = tuple_(time_column, id_column)
-        statement = statement.where(key > tuple(cursor) if oldest_first else key < tuple(cursor))
-    direction = asc if oldest_first else desc
-    statement = statement.order_by(direction(time_column), direction(id_column)).limit(limit + 1)
-    rows = db.session.execute(statement).all()
-    if len(rows) <= limit:
-        return Page(rows, None)
-    last_row = rows[limit - 1]._mapping
-    return Page(
-        rows[:limit], f"{last_row[time_column]:%Y-%m-%dT%H:%M:%S.%fZ}_{last_row[id_column]}"
-    )
+        cursor = tuple_(
+            bindparam("cursor_time", type_=time_column.type),
+            bindparam("cursor_id", type_=id_column.type),
+        )
+        self.later_page = self.first_page.where(key > cursor if oldest_first else key < cursor)
+
+    def fetch_page(self, cursor: Cursor | None, limit: int, **parameters: Any) -> Page[Any]:
+        """Return the rows after `cursor`. `parameters` are the statement's own."""
+        parameters["row_count"] = limit + 1
+        if cursor:
+            parameters |= {"cursor_time": cursor.time, "cursor_id": cursor.id}
+        rows = execute_statement(self.later_page if cursor else self.first_page, parameters).all()
+        if len(rows) <= limit:
+            return Page(rows, None)
+        last_time, last_id = self.get_key(rows[limit - 1])
+        return Page(rows[:limit], f"{last_time:%Y-%m-%dT%H:%M:%S.%fZ}_{last_id}")

@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate
+from marshmallow.utils import get_value
 
 MAX_PAGE_SIZE = 100
 # The characters that JavaScript's String.prototype.trim removes, so both sides count alike.
@@ -31,6 +32,12 @@ class ResponseSchema(RequestSchema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         super().on_bind_field(field_name, field_obj)
         field_obj.required = True
+
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        """marshmallow tries `obj[attr]` first, which raises an exception for each cell of a Row."""
+        if isinstance(obj, dict):
+            return obj.get(attr, default)
+        return get_value(obj, attr, default) if "." in attr else getattr(obj, attr, default)
 
 
 class Text(fields.String):

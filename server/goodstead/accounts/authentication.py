@@ -4,18 +4,16 @@ import uuid
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import wraps
-from typing import Any, Literal, ParamSpec, TypeVar, cast
+from typing import Literal, ParamSpec, TypeVar, cast
 
-from flask import g, request
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+import jwt
+from flask import current_app, g, request
 from sqlalchemy import bindparam, select
 
 from goodstead.accounts.models import RefreshToken, Role
 from goodstead.accounts.tokens import DEVICE_CLAIM, ROLE_CLAIM
 from goodstead.errors import ApiError
-from goodstead.extensions import db
+from goodstead.statements import execute_statement
 
 P = ParamSpec("P")
 R = TypeVar("R")
@@ -35,13 +33,14 @@ class Principal:
 
 def authenticate_token(token: str, token_type: TokenType = "access") -> Principal:
     try:
-        claims: dict[str, Any] = decode_token(token)
-    except (PyJWTError, JWTExtendedException) as error:
+        # Flask-JWT-Extended's decode_token would parse the token three times.
+        claims = jwt.decode(token, current_app.config["JWT_SECRET_KEY"], algorithms=["HS256"])
+    except jwt.PyJWTError as error:
         raise ApiError(401, "invalid_token", f"bearer token is invalid: {error}") from error
     if claims["type"] != token_type:
         raise ApiError(401, "invalid_token", f"token type must be {token_type}")
     device_id = uuid.UUID(claims[DEVICE_CLAIM])
-    if db.session.scalar(SELECT_DEVICE, {"device_id": device_id}) is None:
+    if execute_statement(SELECT_DEVICE, {"device_id": device_id}).first() is None:
         raise ApiError(401, "invalid_token", "bearer token is revoked")
     return Principal(uuid.UUID(claims["sub"]), Role(claims[ROLE_CLAIM]), device_id)
 

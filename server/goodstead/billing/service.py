@@ -9,6 +9,7 @@ from goodstead.billing.models import Entitlement, Purchase, Store
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
 from goodstead.realtime import get_user_room, notify_change
+from goodstead.statements import execute_statement
 
 SELECT_ENTITLEMENT = select(
     Entitlement.is_active_at(bindparam("now")),
@@ -30,7 +31,7 @@ class EntitlementState:
 
 def get_entitlement(user_id: uuid.UUID) -> EntitlementState:
     parameters = {"user_id": user_id, "now": get_current_time()}
-    row = db.session.execute(SELECT_ENTITLEMENT, parameters).first()
+    row = execute_statement(SELECT_ENTITLEMENT, parameters).first()
     return EntitlementState(*row) if row else EntitlementState()
 
 

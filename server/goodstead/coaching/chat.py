@@ -14,9 +14,10 @@ from goodstead.clock import get_current_time
 from goodstead.coaching.models import Message, Thread
 from goodstead.errors import ApiError, NotFoundError
 from goodstead.extensions import db
-from goodstead.pagination import Cursor, Page, fetch_page
+from goodstead.pagination import Cursor, Page, PagedStatement
 from goodstead.programmes.models import PainFlag
 from goodstead.realtime import get_role_room, get_user_room, notify_change
+from goodstead.statements import execute_statement
 
 COACH_NAME_COUNT = 3
 VISIBLE_NAME = case((User.deleted_at.is_(None), User.display_name))
@@ -63,6 +64,9 @@ SELECT_MESSAGES = select(
     Message.sent_at,
     Message.read_at,
 ).outerjoin(User, User.id == Message.sender_id)
+PAGED_MESSAGES = PagedStatement(
+    SELECT_MESSAGES.where(Message.thread_id == bindparam("thread_id")), Message.sent_at, Message.id
+)
 SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))
 INSERT_MESSAGE = insert(Message).on_conflict_do_nothing().returning(Message.id)
 
@@ -100,7 +104,7 @@ def notify_inbox() -> None:
 
 def get_thread(principal: Principal, thread_id: uuid.UUID) -> Any:
     parameters = {"thread_id": thread_id, "is_coach": principal.role is Role.COACH}
-    thread = db.session.execute(SELECT_THREAD, parameters).one_or_none()
+    thread = execute_statement(SELECT_THREAD, parameters).one_or_none()
     check_access(principal, thread_id, thread.member_id if thread else None)
     return thread
 
@@ -108,10 +112,9 @@ def get_thread(principal: Principal, thread_id: uuid.UUID) -> Any:
 def list_messages(
     principal: Principal, thread_id: uuid.UUID, cursor: Cursor | None, limit: int
 ) -> Page[Any]:
-    member_id = db.session.scalar(SELECT_MEMBER_ID, {"thread_id": thread_id})
+    member_id = execute_statement(SELECT_MEMBER_ID, {"thread_id": thread_id}).scalar()
     check_access(principal, thread_id, member_id)
-    statement = SELECT_MESSAGES.where(Message.thread_id == thread_id)
-    return fetch_page(statement, Message.sent_at, Message.id, cursor, limit)
+    return PAGED_MESSAGES.fetch_page(cursor, limit, thread_id=thread_id)
 
 
 def send_message(
@@ -132,12 +135,12 @@ def send_message(
         "text": text,
         "sent_at": sent_at,
     }
-    if db.session.scalar(INSERT_MESSAGE, values):
+    if execute_statement(INSERT_MESSAGE, values).scalar():
         thread.last_message_at = sent_at
         thread.awaiting_since = None if is_from_coach else (thread.awaiting_since or sent_at)
         notify_participants(thread)
         notify_inbox()
-    message = db.session.execute(SELECT_MESSAGE, {"message_id": message_id}).one()
+    message = execute_statement(SELECT_MESSAGE, {"message_id": message_id}).one()
     if (message.thread_id, message.sender_id) != (thread_id, principal.user_id):
         raise ApiError(409, "id_taken", f"id {message_id} belongs to another message")
     return message

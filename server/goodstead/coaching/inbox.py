@@ -8,9 +8,9 @@ from sqlalchemy.orm import aliased
 from goodstead.accounts.models import User
 from goodstead.coaching.models import Message, Thread
 from goodstead.content.models import ContentItem
-from goodstead.extensions import db
-from goodstead.pagination import Cursor, Page, fetch_page
+from goodstead.pagination import Cursor, Page, PagedStatement
 from goodstead.programmes.models import PainFlag
+from goodstead.statements import execute_statement
 
 PREVIEW_LENGTH = 200
 
@@ -53,6 +53,12 @@ SELECT_WAITING_THREADS = (
     .join(User, User.id == Thread.member_id)
     .where(Thread.awaiting_since.is_not(None), User.deleted_at.is_(None))
 )
+PAGED_OPEN_FLAGS = PagedStatement(
+    SELECT_OPEN_FLAGS, PainFlag.opened_at, PainFlag.id, oldest_first=True
+)
+PAGED_WAITING_THREADS = PagedStatement(
+    SELECT_WAITING_THREADS, Thread.awaiting_since, Thread.id, oldest_first=True
+)
 SELECT_COUNTS = select(
     SELECT_OPEN_FLAGS.with_only_columns(func.count(PainFlag.id)).label("flag_count"),
     SELECT_WAITING_THREADS.with_only_columns(func.count(Thread.id)).label("waiting_count"),
@@ -60,16 +66,12 @@ SELECT_COUNTS = select(
 
 
 def get_inbox_counts() -> Any:
-    return db.session.execute(SELECT_COUNTS).one()
+    return execute_statement(SELECT_COUNTS).one()
 
 
 def list_open_flags(cursor: Cursor | None, limit: int) -> Page[Any]:
-    return fetch_page(
-        SELECT_OPEN_FLAGS, PainFlag.opened_at, PainFlag.id, cursor, limit, oldest_first=True
-    )
+    return PAGED_OPEN_FLAGS.fetch_page(cursor, limit)
 
 
 def list_waiting_threads(cursor: Cursor | None, limit: int) -> Page[Any]:
-    return fetch_page(
-        SELECT_WAITING_THREADS, Thread.awaiting_since, Thread.id, cursor, limit, oldest_first=True
-    )
+    return PAGED_WAITING_THREADS.fetch_page(cursor, limit)

@@ -17,9 +17,9 @@ from goodstead.community.models import PUBLIC_STATUSES, Comment, ItemStatus, Lik
 from goodstead.community.photos import PHOTO_COLUMNS, read_photo
 from goodstead.community.visibility import IS_POST_VISIBLE, VIEWER_ID, build_visibility_condition
 from goodstead.errors import NotFoundError
-from goodstead.extensions import db
 from goodstead.media.models import MediaAsset
-from goodstead.pagination import Cursor, Page, fetch_page
+from goodstead.pagination import Cursor, Page, PagedStatement
+from goodstead.statements import execute_statement
 
 IS_COMMENT_VISIBLE = build_visibility_condition(Comment)
 
@@ -60,6 +60,11 @@ SELECT_POSTS = (
     .outerjoin(LATEST_COMMENT, true())
     .where(IS_POST_VISIBLE)
 )
+PAGED_POSTS = PagedStatement(SELECT_POSTS, Post.created_at, Post.id)
+PAGED_COMMENTS = PagedStatement(
+    SELECT_COMMENTS.where(Comment.post_id == bindparam("post_id")), Comment.created_at, Comment.id
+)
+SELECT_COMMENT = SELECT_COMMENTS.where(Comment.id == bindparam("comment_id"))
 SELECT_POST = SELECT_POSTS.where(Post.id == bindparam("post_id"))
 SELECT_POST_ID = select(Post.id).where(Post.id == bindparam("post_id"), IS_POST_VISIBLE)
 
@@ -87,20 +92,19 @@ def read_post(row: Row[*tuple[Any, ...]], viewer: Principal) -> dict[str, Any]:
 
 
 def list_posts(viewer: Principal, cursor: Cursor | None, limit: int) -> Page[dict[str, Any]]:
-    statement = SELECT_POSTS.params(viewer_id=viewer.user_id)
-    page = fetch_page(statement, Post.created_at, Post.id, cursor, limit)
+    page = PAGED_POSTS.fetch_page(cursor, limit, viewer_id=viewer.user_id)
     return Page([read_post(row, viewer) for row in page.items], page.next_cursor)
 
 
 def get_post(viewer: Principal, post_id: uuid.UUID) -> dict[str, Any]:
-    row = db.session.execute(SELECT_POST, {"viewer_id": viewer.user_id, "post_id": post_id}).first()
+    row = execute_statement(SELECT_POST, {"viewer_id": viewer.user_id, "post_id": post_id}).first()
     if row is None:
         raise NotFoundError("post", post_id)
     return read_post(row, viewer)
 
 
 def require_visible_post(viewer_id: uuid.UUID, post_id: uuid.UUID) -> None:
-    if db.session.scalar(SELECT_POST_ID, {"viewer_id": viewer_id, "post_id": post_id}) is None:
+    if not execute_statement(SELECT_POST_ID, {"viewer_id": viewer_id, "post_id": post_id}).first():
         raise NotFoundError("post", post_id)
 
 
@@ -108,14 +112,13 @@ def list_comments(
     viewer_id: uuid.UUID, post_id: uuid.UUID, cursor: Cursor | None, limit: int
 ) -> Page[dict[str, Any]]:
     require_visible_post(viewer_id, post_id)
-    statement = SELECT_COMMENTS.where(Comment.post_id == post_id).params(viewer_id=viewer_id)
-    page = fetch_page(statement, Comment.created_at, Comment.id, cursor, limit)
+    page = PAGED_COMMENTS.fetch_page(cursor, limit, viewer_id=viewer_id, post_id=post_id)
     return Page([read_item(row) for row in page.items], page.next_cursor)
 
 
 def get_comment(viewer_id: uuid.UUID, comment_id: uuid.UUID) -> dict[str, Any]:
-    statement = SELECT_COMMENTS.where(Comment.id == comment_id)
-    row = db.session.execute(statement, {"viewer_id": viewer_id}).first()
+    parameters = {"viewer_id": viewer_id, "comment_id": comment_id}
+    row = execute_statement(SELECT_COMMENT, parameters).first()
     if row is None:
         raise NotFoundError("comment", comment_id)
     return read_item(row)

@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from goodstead.accounts.authentication import Principal
 from goodstead.accounts.models import Role
@@ -11,23 +11,24 @@ from goodstead.billing.service import has_active_entitlement
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem, ContentKind
 from goodstead.errors import ApiError, NotFoundError
-from goodstead.extensions import db
 from goodstead.media.models import MediaKind
 from goodstead.media.urls import sign_media_url
+from goodstead.statements import execute_statement
 
 MEDIA_KINDS = {
     ContentKind.VIDEO: MediaKind.VIDEO,
     ContentKind.AUDIO: MediaKind.AUDIO,
     ContentKind.TOOL: MediaKind.PDF,
 }
+SELECT_ITEM = select(ContentItem.__table__).where(ContentItem.id == bindparam("content_id"))
+SELECT_VISIBLE_ITEM = SELECT_ITEM.where(ContentItem.is_visible_at(bindparam("now")))
 
 
 def open_content_item(principal: Principal, content_id: uuid.UUID) -> dict[str, Any]:
     """Return the item's columns and a signed `media_url`. Editors can open unpublished items."""
-    statement = select(ContentItem.__table__).where(ContentItem.id == content_id)
-    if principal.role is not Role.EDITOR:
-        statement = statement.where(ContentItem.is_visible_at(get_current_time()))
-    item = db.session.execute(statement).first()
+    statement = SELECT_ITEM if principal.role is Role.EDITOR else SELECT_VISIBLE_ITEM
+    parameters = {"content_id": content_id, "now": get_current_time()}
+    item = execute_statement(statement, parameters).first()
     if item is None:
         raise NotFoundError("content item", content_id)
     needs_entitlement = item.premium and principal.role is Role.MEMBER

@@ -21,18 +21,15 @@ class Swap(TypedDict):
     content_id: uuid.UUID
 
 
-def load_available_videos(member: Member) -> list[Video]:
+def list_safe_videos(member_id: uuid.UUID) -> list[Video]:
+    member = generation.load_stored_week(member_id).member
     return [video for video in queries.load_catalogue() if is_available(video, member)]
 
 
-def list_safe_videos(member_id: uuid.UUID) -> list[Video]:
-    return load_available_videos(generation.load_stored_week(member_id).member)
-
-
 def create_coach_rows(member: Member, content_ids: Sequence[uuid.UUID]) -> list[PlanRow]:
-    videos = {video.id: video for video in load_available_videos(member)}
+    videos = {video.id: video for video in queries.load_videos(content_ids)}
     for content_id in content_ids:
-        if content_id not in videos:
+        if content_id not in videos or not is_available(videos[content_id], member):
             message = f"video {content_id} is unsafe for the member, or they cannot open it"
             raise ApiError(422, "video_not_safe", message)
     return [

@@ -9,21 +9,25 @@ from dataclasses import dataclass, replace
 from datetime import date
 from typing import Any
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from goodstead.accounts.models import Profile
 from goodstead.clock import get_current_time
-from goodstead.content.models import Level
+from goodstead.content.models import DisciplineId, Level
 from goodstead.extensions import db
 from goodstead.programmes import queries
 from goodstead.programmes.models import Programme
 from goodstead.programmes.plan import PlanRow, is_row_valid
+from goodstead.programmes.plan_storage import save_plan_rows
 from goodstead.programmes.progression import is_step_up_cancelled
 from goodstead.programmes.safety import Member
 from goodstead.programmes.selection import SelectionContext, select_week
 from goodstead.programmes.weeks import get_week_start
 from goodstead.progress.fitness_checks import get_favoured_groups
 from goodstead.realtime import get_user_room, notify_change
+from goodstead.statements import execute_statement
+
+UPDATE_PROGRAMME = update(Programme).where(Programme.id == bindparam("programme_id"))
 
 
 @dataclass(frozen=True)
@@ -139,14 +143,16 @@ def generate_week(week: CurrentWeek) -> None:
     )
     db.session.add(programme)
     db.session.flush()
-    queries.save_plan_rows(programme.id, select_rows(week, removed_count=0))
+    save_plan_rows(programme.id, select_rows(week, removed_count=0))
 
 
 def select_rows(week: CurrentWeek, removed_count: int) -> list[PlanRow]:
     context = SelectionContext(
         member=week.member,
         week_start=week.week_start,
-        catalogue=queries.load_catalogue(),
+        catalogue=queries.load_candidates(
+            week.member, DisciplineId, week.member.session_minutes * 60
+        ),
         history=queries.load_history(week.record.user_id, week.week_start),
         favoured_groups=get_favoured_groups(
             week.record.user_id, week.week_start, week.record.time_zone
@@ -164,16 +170,14 @@ def reuse_row_ids(rows: list[PlanRow], previous_rows: list[PlanRow]) -> list[Pla
 
 def save_revision(week: CurrentWeek, rows: list[PlanRow], **programme_values: Any) -> None:
     """Store `rows` as the next version of a locked week."""
-    queries.save_plan_rows(week.record.programme_id, rows)
+    save_plan_rows(week.record.programme_id, rows)
     update_programme(
         week, version=week.record.version + 1, inputs=describe_inputs(week), **programme_values
     )
 
 
 def update_programme(week: CurrentWeek, **values: Any) -> None:
-    db.session.execute(
-        update(Programme).where(Programme.id == week.record.programme_id).values(**values)
-    )
+    execute_statement(UPDATE_PROGRAMME, {"programme_id": week.record.programme_id, **values})
 
 
 def change_level(user_id: uuid.UUID, level: Level) -> None:

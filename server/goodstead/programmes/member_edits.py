@@ -1,9 +1,10 @@
 """A member's changes to the current week: skipping a session, and swapping in a gentler one."""
 
 import uuid
-from dataclasses import replace
+from collections.abc import Collection
 
-from goodstead.errors import ApiError
+from goodstead.content.models import DisciplineId
+from goodstead.errors import ApiError, NotFoundError
 from goodstead.programmes import generation, queries
 from goodstead.programmes.alternatives import rank_gentler_videos
 from goodstead.programmes.generation import CurrentWeek
@@ -13,9 +14,11 @@ from goodstead.programmes.plan import (
     get_last_week_discipline,
     get_neighbour_disciplines,
 )
+from goodstead.programmes.plan_storage import save_row_status
 from goodstead.programmes.reasons import Reason, get_reasons
-from goodstead.programmes.safety import Video
+from goodstead.programmes.safety import Member, Video
 from goodstead.programmes.service import ProgrammeView, get_programme
+from goodstead.programmes.weeks import WEEK
 
 
 def find_editable_index(week: CurrentWeek, planned_session_id: uuid.UUID) -> int:
@@ -30,24 +33,31 @@ def set_skipped(
     user_id: uuid.UUID, planned_session_id: uuid.UUID, is_skipped: bool
 ) -> ProgrammeView:
     week = generation.lock_current_week(user_id)
-    index = find_editable_index(week, planned_session_id)
+    find_editable_index(week, planned_session_id)
     status = PlannedSessionStatus.SKIPPED if is_skipped else PlannedSessionStatus.PLANNED
-    rows = list(week.rows)
-    rows[index] = replace(rows[index], status=status)
-    queries.save_plan_rows(week.record.programme_id, rows)
+    save_row_status(planned_session_id, status)
     # This read replaces a restored row whose video became unsafe while it was skipped.
     return get_programme(user_id)
 
 
-def rank_row_alternatives(week: CurrentWeek, index: int) -> list[Video]:
-    history = queries.load_history(week.record.user_id, week.week_start)
-    neighbours = get_neighbour_disciplines(
+def load_neighbour_disciplines(week: CurrentWeek, index: int) -> set[DisciplineId | None]:
+    history = queries.load_history(week.record.user_id, week.week_start, length=WEEK)
+    return get_neighbour_disciplines(
         week.rows[:index],
         week.rows[index + 1 :],
         get_last_week_discipline(history, week.week_start),
     )
-    catalogue = queries.load_catalogue()
-    return rank_gentler_videos(week.rows[index].video, week.member, catalogue, neighbours)
+
+
+def find_best_alternative(
+    original: Video, member: Member, neighbours: Collection[DisciplineId | None] = ()
+) -> Video | None:
+    # Videos of the same discipline rank first, so the others are loaded only if there is none.
+    for discipline_ids in ([original.discipline_id], [*DisciplineId]):
+        candidates = queries.load_candidates(member, discipline_ids, original.duration_sec)
+        if videos := rank_gentler_videos(original, member, candidates, neighbours):
+            return videos[0]
+    return None
 
 
 def find_gentler_video(
@@ -56,12 +66,13 @@ def find_gentler_video(
     """With `planned_session_id`, the result can be swapped into that row."""
     week = generation.get_current_week(user_id)
     if planned_session_id:
-        videos = rank_row_alternatives(week, find_editable_index(week, planned_session_id))
-    else:
-        catalogue = queries.load_catalogue()
-        original = queries.find_video(catalogue, content_id)
-        videos = rank_gentler_videos(original, week.member, catalogue)
-    return next(iter(videos), None)
+        index = find_editable_index(week, planned_session_id)
+        neighbours = load_neighbour_disciplines(week, index)
+        return find_best_alternative(week.rows[index].video, week.member, neighbours)
+    originals = queries.load_videos([content_id])
+    if not originals:
+        raise NotFoundError("video", content_id)
+    return find_best_alternative(originals[0], week.member)
 
 
 def swap_session(
@@ -70,13 +81,18 @@ def swap_session(
     week = generation.lock_current_week(user_id)
     index = find_editable_index(week, planned_session_id)
     if week.rows[index].video.id != content_id:
-        videos = {video.id: video for video in rank_row_alternatives(week, index)}
-        if content_id not in videos:
+        videos = rank_gentler_videos(
+            week.rows[index].video,
+            week.member,
+            queries.load_videos([content_id]),
+            load_neighbour_disciplines(week, index),
+        )
+        if not videos:
             message = (
                 f"video {content_id} is no gentler alternative to session {planned_session_id}"
             )
             raise ApiError(409, "swap_unavailable", message)
-        video = videos[content_id]
+        video = videos[0]
         reasons = [Reason.GENTLER, *get_reasons(video, week.member)]
         rows = list(week.rows)
         rows[index] = PlanRow(video, reasons, PlannedSessionSource.SWAP, id=planned_session_id)

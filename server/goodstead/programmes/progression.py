@@ -4,6 +4,7 @@ import enum
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import islice
 from typing import NamedTuple
 
 from goodstead.content.models import Level
@@ -59,12 +60,13 @@ def counts_towards_step_up(rating: Rating, member: Member) -> bool:
 def should_step_up(member: Member, ratings: Sequence[Rating]) -> bool:
     if member.is_limited_to_beginner or member.level is LEVELS[-1]:
         return False
-    last_ratings = [
+    counted_ratings = (
         rating
         for rating in ratings
         if counts_towards_step_up(rating, member)
         and all(flag.opened_at < rating.completed_at for flag in member.flags)
-    ][:STEP_UP_SESSION_COUNT]
+    )
+    last_ratings = list(islice(counted_ratings, STEP_UP_SESSION_COUNT))
     return len(last_ratings) == STEP_UP_SESSION_COUNT and not any(map(is_demanding, last_ratings))
 
 

@@ -1,23 +1,23 @@
-"""The statements that load what the pure functions need, and that store a week."""
+"""The statements that load what the pure functions need."""
 
 import uuid
-from collections.abc import Sequence
-from datetime import date, datetime
+from collections.abc import Iterable, Sequence
+from datetime import date, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import Uuid, and_, bindparam, delete, exists, func, select, true
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Boolean, Executable, Uuid, and_, bindparam, exists, func, or_, select, true
 
 from goodstead.accounts.models import Profile, User
 from goodstead.billing.models import Entitlement
 from goodstead.clock import get_current_time
-from goodstead.content.models import ContentItem, ContentKind
-from goodstead.errors import ApiError, NotFoundError
-from goodstead.extensions import db
+from goodstead.content.models import ContentItem, ContentKind, DisciplineId, Level
+from goodstead.errors import ApiError
 from goodstead.programmes.models import PainFlag, PlannedSession, Programme, SessionLog
 from goodstead.programmes.plan import PastPick, PlanRow
-from goodstead.programmes.safety import Video
+from goodstead.programmes.progression import Rating
+from goodstead.programmes.safety import Member, Video
 from goodstead.programmes.weeks import WEEK
+from goodstead.statements import execute_statement
 
 HISTORY_LENGTH = 52 * WEEK
 # More logs than a member records in a week, and than progression needs.
@@ -29,11 +29,23 @@ IS_PUBLISHED_VIDEO = and_(
 )
 # The `Video` protocol, and the metadata that a response needs.
 VIDEO_COLUMNS = [
-    *(
-        attribute.columns[0]
-        for attribute in ContentItem.__mapper__.column_attrs
-        if not attribute.deferred
-    ),
+    ContentItem.id,
+    ContentItem.kind,
+    ContentItem.title,
+    ContentItem.summary,
+    ContentItem.poster_key,
+    ContentItem.duration_sec,
+    ContentItem.page_count,
+    ContentItem.discipline_id,
+    ContentItem.space_id,
+    ContentItem.level,
+    ContentItem.contraindications,
+    ContentItem.equipment,
+    ContentItem.posture,
+    ContentItem.floor_work,
+    ContentItem.premium,
+    ContentItem.is_new,
+    ContentItem.published_at,
     IS_PUBLISHED_VIDEO.label("is_published"),
 ]
 
@@ -46,7 +58,16 @@ LATEST_PROGRAMME = (
 )
 SELECT_PROFILE_WITH_PROGRAMME = (
     select(
-        Profile.__table__,
+        Profile.user_id,
+        Profile.birth_year,
+        Profile.level,
+        Profile.conditions,
+        Profile.goals,
+        Profile.available_days,
+        Profile.session_minutes,
+        Profile.time_zone,
+        Profile.medical_clearance,
+        Profile.level_changed_at,
         exists()
         .where(Entitlement.user_id == USER_ID, Entitlement.is_active_at(bindparam("now")))
         .label("is_subscriber"),
@@ -65,7 +86,7 @@ SELECT_PROFILE_WITH_PROGRAMME = (
             "level_decided_at",
         ],
     )
-    .outerjoin_from(Profile.__table__, LATEST_PROGRAMME, true())
+    .outerjoin_from(Profile, LATEST_PROGRAMME, true())
     .where(Profile.user_id == USER_ID)
 )
 LOCK_PROFILE = (
@@ -110,6 +131,25 @@ SELECT_LOGS = (
     .order_by(SessionLog.completed_at.desc())
     .limit(MAX_LOG_COUNT)
 )
+SELECT_CATALOGUE = select(*VIDEO_COLUMNS).where(IS_PUBLISHED_VIDEO).order_by(ContentItem.title)
+SELECT_VIDEOS = SELECT_CATALOGUE.where(ContentItem.id.in_(bindparam("content_ids")))
+SELECT_CANDIDATES = select(*VIDEO_COLUMNS).where(
+    IS_PUBLISHED_VIDEO,
+    ContentItem.discipline_id.in_(bindparam("discipline_ids")),
+    ContentItem.level.in_(bindparam("levels")),
+    ContentItem.duration_sec <= bindparam("max_duration_sec"),
+    or_(bindparam("is_subscriber", type_=Boolean), ~ContentItem.premium),
+)
+SELECT_HISTORY = (
+    select(Programme.week_start, ContentItem.id, ContentItem.discipline_id)
+    .join_from(Programme, PlannedSession)
+    .join(ContentItem)
+    .where(
+        Programme.user_id == USER_ID,
+        Programme.week_start.between(bindparam("first_week_start"), bindparam("last_week_start")),
+    )
+    .order_by(Programme.week_start, PlannedSession.order)
+)
 
 
 def create_missing_profile_error(user_id: uuid.UUID) -> ApiError:
@@ -118,7 +158,7 @@ def create_missing_profile_error(user_id: uuid.UUID) -> ApiError:
 
 def lock_profile(user_id: uuid.UUID) -> str:
     """Serialise the writes to one member's programme, logs and flags. Return their time zone."""
-    time_zone = db.session.scalar(LOCK_PROFILE, {"user_id": user_id})
+    time_zone: str | None = execute_statement(LOCK_PROFILE, {"user_id": user_id}).scalar()
     if time_zone is None:
         raise create_missing_profile_error(user_id)
     return time_zone
@@ -127,25 +167,25 @@ def lock_profile(user_id: uuid.UUID) -> str:
 def load_profile_with_programme(user_id: uuid.UUID) -> Any:
     """Return a row of SELECT_PROFILE_WITH_PROGRAMME. The programme's columns can be NULL."""
     parameters = {"user_id": user_id, "now": get_current_time()}
-    row = db.session.execute(SELECT_PROFILE_WITH_PROGRAMME, parameters).first()
+    row = execute_statement(SELECT_PROFILE_WITH_PROGRAMME, parameters).first()
     if row is None:
         raise create_missing_profile_error(user_id)
     return row
 
 
 def load_flags(user_id: uuid.UUID) -> Sequence[Any]:
-    return db.session.execute(SELECT_FLAGS, {"user_id": user_id}).all()
+    return execute_statement(SELECT_FLAGS, {"user_id": user_id}).all()
 
 
-def load_logs(user_id: uuid.UUID, start_time: datetime, end_time: datetime) -> Sequence[Any]:
-    """Return rows with the fields of `Rating`, newest first, whether rated or not."""
+def load_logs(user_id: uuid.UUID, start_time: datetime, end_time: datetime) -> list[Rating]:
+    """Return the logs newest first, whether rated or not."""
     parameters = {"user_id": user_id, "start_time": start_time, "end_time": end_time}
-    return db.session.execute(SELECT_LOGS, parameters).all()
+    return list(map(Rating._make, execute_statement(SELECT_LOGS, parameters).all()))
 
 
 def load_plan_rows(programme_id: uuid.UUID) -> list[PlanRow]:
     parameters = {"programme_id": programme_id, "now": get_current_time()}
-    rows: Sequence[Any] = db.session.execute(SELECT_PLAN_ROWS, parameters).all()
+    rows: Sequence[Any] = execute_statement(SELECT_PLAN_ROWS, parameters).all()
     return [
         PlanRow(
             video=row,
@@ -162,61 +202,38 @@ def load_plan_rows(programme_id: uuid.UUID) -> list[PlanRow]:
 
 
 def load_catalogue() -> Sequence[Video]:
-    statement = select(*VIDEO_COLUMNS).where(IS_PUBLISHED_VIDEO).order_by(ContentItem.title)
-    videos: Sequence[Any] = db.session.execute(statement, {"now": get_current_time()}).all()
-    return videos
+    return fetch_videos(SELECT_CATALOGUE)
 
 
-def find_video(catalogue: Sequence[Video], content_id: uuid.UUID) -> Video:
-    for video in catalogue:
-        if video.id == content_id:
-            return video
-    raise NotFoundError("video", content_id)
+def load_videos(content_ids: Sequence[uuid.UUID]) -> Sequence[Video]:
+    """Return the published videos among `content_ids`."""
+    return fetch_videos(SELECT_VIDEOS, content_ids=content_ids)
 
 
-def load_history(user_id: uuid.UUID, week_start: date) -> list[PastPick]:
+def load_candidates(
+    member: Member, discipline_ids: Iterable[DisciplineId | None], max_duration_sec: int
+) -> Sequence[Video]:
+    """Return a superset of the selectable videos. `is_selectable` still has to filter them."""
+    return fetch_videos(
+        SELECT_CANDIDATES,
+        discipline_ids=list(discipline_ids),
+        levels=[level for level in Level if level.rank <= member.max_level.rank],
+        max_duration_sec=max_duration_sec,
+        is_subscriber=member.is_subscriber,
+    )
+
+
+def fetch_videos(statement: Executable, **parameters: Any) -> Sequence[Any]:
+    return execute_statement(statement, {"now": get_current_time(), **parameters}).all()
+
+
+def load_history(
+    user_id: uuid.UUID, week_start: date, length: timedelta = HISTORY_LENGTH
+) -> list[PastPick]:
     """Return the rows of the weeks before `week_start`, oldest first."""
-    rows = db.session.execute(
-        select(Programme.week_start, ContentItem.id, ContentItem.discipline_id)
-        .join_from(Programme, PlannedSession)
-        .join(ContentItem)
-        .where(
-            Programme.user_id == user_id,
-            Programme.week_start.between(week_start - HISTORY_LENGTH, week_start - WEEK),
-        )
-        .order_by(Programme.week_start, PlannedSession.order)
-    )
-    return [PastPick(*row) for row in rows]
-
-
-def save_plan_rows(programme_id: uuid.UUID, rows: Sequence[PlanRow]) -> None:
-    """Make `rows` the programme's sessions. The caller holds the profile's lock."""
-    db.session.execute(
-        delete(PlannedSession).where(
-            PlannedSession.programme_id == programme_id,
-            PlannedSession.id.not_in([row.id for row in rows if row.id]),
-        )
-    )
-    if not rows:
-        return
-    statement = insert(PlannedSession).values(
-        [
-            {
-                "id": row.id or uuid.uuid4(),
-                "programme_id": programme_id,
-                "content_id": row.video.id,
-                "order": order,
-                "status": row.status,
-                "source": row.source,
-                "reasons": row.reasons,
-            }
-            for order, row in enumerate(rows, start=1)
-        ]
-    )
-    changed_columns = ["content_id", "order", "status", "source", "reasons"]
-    db.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[PlannedSession.id],
-            set_={name: statement.excluded[name] for name in changed_columns},
-        )
-    )
+    parameters = {
+        "user_id": user_id,
+        "first_week_start": week_start - length,
+        "last_week_start": week_start - WEEK,
+    }
+    return [PastPick(*row) for row in execute_statement(SELECT_HISTORY, parameters).all()]

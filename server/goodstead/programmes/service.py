@@ -17,7 +17,7 @@ from goodstead.programmes.care import CareState, get_care_state
 from goodstead.programmes.generation import CurrentWeek
 from goodstead.programmes.models import Programme, ProgrammeAuthor
 from goodstead.programmes.plan import PlanRow
-from goodstead.programmes.progression import Direction, LevelOffer, get_level_offer
+from goodstead.programmes.progression import Direction, LevelOffer, Rating, get_level_offer
 from goodstead.programmes.weeks import WEEK, get_local_date, get_local_midnight
 
 
@@ -98,7 +98,7 @@ def get_week_bounds(week_start: date, time_zone: str) -> tuple[datetime, datetim
     )
 
 
-def get_completed_dates(logs: Sequence[Any], start_time: datetime, time_zone: str) -> list[date]:
+def get_completed_dates(logs: Sequence[Rating], start_time: datetime, time_zone: str) -> list[date]:
     return sorted(
         {
             get_local_date(log.completed_at, time_zone)
@@ -109,7 +109,7 @@ def get_completed_dates(logs: Sequence[Any], start_time: datetime, time_zone: st
 
 
 def find_level_offer(
-    week: CurrentWeek, logs: Sequence[Any], progression_start: datetime
+    week: CurrentWeek, logs: Sequence[Rating], progression_start: datetime
 ) -> LevelOffer | None:
     ratings = [
         log

@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import and_, bindparam, or_, select, update
+from sqlalchemy import and_, bindparam, insert, or_, select, update
 
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem, ContentKind
@@ -20,6 +20,7 @@ from goodstead.programmes.models import (
     SessionLog,
 )
 from goodstead.programmes.weeks import get_week_start
+from goodstead.statements import execute_statement
 
 SELECT_VIDEO_DURATION = select(ContentItem.duration_sec).where(
     ContentItem.id == bindparam("content_id"), ContentItem.kind == ContentKind.VIDEO
@@ -59,8 +60,10 @@ COMPLETE_ROW = (
     .where(PlannedSession.id == SELECT_ROW_TO_COMPLETE.scalar_subquery())
     .values(status=PlannedSessionStatus.DONE)
     .returning(PlannedSession.id)
-    .execution_options(synchronize_session=False, dml_strategy="core_only")
 )
+SELECT_LOG = select(SessionLog.__table__).where(SessionLog.id == bindparam("log_id"))
+INSERT_LOG = insert(SessionLog)
+UPDATE_LOG = update(SessionLog).where(SessionLog.id == bindparam("log_id"))
 
 
 @dataclass(frozen=True)
@@ -81,11 +84,11 @@ class SessionReport:
 def record_session(user_id: uuid.UUID, report: SessionReport) -> SessionLog:
     """Upsert the log, complete its planned row and raise its flag, however late it arrives."""
     time_zone = queries.lock_profile(user_id)
-    log = db.session.get(SessionLog, report.id)
-    if log and log.user_id != user_id:
+    stored_log = execute_statement(SELECT_LOG, {"log_id": report.id}).first()
+    if stored_log and stored_log.user_id != user_id:
         raise ApiError(409, "id_conflict", f"id {report.id} belongs to another member's log")
-    was_completed = log is not None and not log.stopped_early
-    log = log or build_log(user_id, report)
+    was_completed = stored_log is not None and not stored_log.stopped_early
+    log = SessionLog(**stored_log._mapping) if stored_log else build_log(user_id, report)
 
     if not was_completed and not report.stopped_early:
         log.stopped_early = False
@@ -95,8 +98,11 @@ def record_session(user_id: uuid.UUID, report: SessionReport) -> SessionLog:
     log.effort = report.effort or log.effort
     log.pain = log.pain if report.pain is None else report.pain
     log.pain_area = report.pain_area or log.pain_area
-    db.session.add(log)
-    db.session.flush()
+    values = {column.key: getattr(log, column.key) for column in SessionLog.__table__.columns}
+    if stored_log:
+        execute_statement(UPDATE_LOG, {"log_id": log.id, **values})
+    else:
+        execute_statement(INSERT_LOG, values)
 
     if log.pain is not None and log.pain >= MIN_FLAGGED_PAIN:
         pain_flags.save_pain_flag(log)
@@ -110,7 +116,7 @@ def build_log(user_id: uuid.UUID, report: SessionReport) -> SessionLog:
     )
     if content_id is None:
         raise NotFoundError("planned session", report.planned_session_id)
-    video = db.session.execute(SELECT_VIDEO_DURATION, {"content_id": content_id}).first()
+    video = execute_statement(SELECT_VIDEO_DURATION, {"content_id": content_id}).first()
     if video is None:
         raise NotFoundError("video", content_id)
     default_seconds = 0 if report.stopped_early else video.duration_sec or 0
@@ -136,4 +142,4 @@ def complete_planned_session(
         "planned_session_id": planned_session_id,
         "completion_week_start": get_week_start(log.completed_at, time_zone),
     }
-    return db.session.scalar(COMPLETE_ROW, parameters)
+    return execute_statement(COMPLETE_ROW, parameters).scalar()

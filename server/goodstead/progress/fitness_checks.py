@@ -5,8 +5,9 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from goodstead.accounts.models import Profile
 from goodstead.clock import get_current_time
@@ -18,6 +19,7 @@ from goodstead.programmes.safety import Member
 from goodstead.programmes.weeks import WEEK, get_local_date, get_local_midnight
 from goodstead.progress.models import FitnessTestKind, FitnessTestResult, ReferenceTable
 from goodstead.progress.thresholds import REFERENCE_AGES, get_threshold
+from goodstead.statements import execute_statement
 
 CHECK_INTERVAL = 4 * WEEK
 # Six checks of two tests each.
@@ -26,6 +28,12 @@ FAVOURED_GROUPS = {
     FitnessTestKind.CHAIR_STAND: Group.STRENGTH,
     FitnessTestKind.BALANCE: Group.BALANCE,
 }
+SELECT_LATEST_RESULTS = (
+    select(FitnessTestResult.__table__)
+    .where(FitnessTestResult.user_id == bindparam("user_id"))
+    .order_by(FitnessTestResult.measured_at.desc())
+    .limit(MAX_RESULT_COUNT)
+)
 
 
 class CheckStatus(enum.StrEnum):
@@ -40,16 +48,11 @@ class FitnessCheck:
     status: CheckStatus
     due_date: date
     has_reference_age: bool
-    results: Sequence[FitnessTestResult]
+    results: Sequence[Any]
 
 
 def get_fitness_check(user_id: uuid.UUID, member: Member, time_zone: str) -> FitnessCheck:
-    results = db.session.scalars(
-        select(FitnessTestResult)
-        .where(FitnessTestResult.user_id == user_id)
-        .order_by(FitnessTestResult.measured_at.desc())
-        .limit(MAX_RESULT_COUNT)
-    ).all()[::-1]
+    results = execute_statement(SELECT_LATEST_RESULTS, {"user_id": user_id}).all()[::-1]
     today = get_local_date(get_current_time(), time_zone)
     due_date = (
         get_local_date(results[-1].measured_at, time_zone) + CHECK_INTERVAL if results else today

@@ -1,20 +1,21 @@
 """A member's weekly activity and session history."""
 
 import uuid
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from goodstead.content.models import ContentItem, DisciplineId
-from goodstead.extensions import db
-from goodstead.pagination import Cursor, Page, fetch_page
+from goodstead.pagination import Cursor, Page, PagedStatement
 from goodstead.programmes.generation import load_stored_week
 from goodstead.programmes.models import SessionLog
 from goodstead.programmes.weeks import WEEK, get_local_date, get_local_midnight, get_week_start
 from goodstead.progress.fitness_checks import FitnessCheck, get_fitness_check
+from goodstead.statements import execute_statement
 
 WEEK_COUNT = 6
 RECENT_SESSION_COUNT = 3
@@ -23,16 +24,24 @@ RECOMMENDED_STRENGTH_DAYS = 2
 RECOMMENDED_BALANCE_DAYS = 3
 BALANCE_RECOMMENDATION_MIN_AGE = 65
 
-SELECT_PAST_SESSIONS = select(
-    SessionLog.id,
-    SessionLog.completed_at,
-    SessionLog.stopped_early,
-    SessionLog.active_seconds,
-    SessionLog.effort,
-    SessionLog.pain,
-    ContentItem.title,
-    ContentItem.discipline_id,
-).join_from(SessionLog, ContentItem)
+SELECT_PAST_SESSIONS = (
+    select(
+        SessionLog.id,
+        SessionLog.completed_at,
+        SessionLog.stopped_early,
+        SessionLog.active_seconds,
+        SessionLog.effort,
+        SessionLog.pain,
+        ContentItem.title,
+        ContentItem.discipline_id,
+    )
+    .join_from(SessionLog, ContentItem)
+    .where(SessionLog.user_id == bindparam("user_id"))
+)
+PAGED_PAST_SESSIONS = PagedStatement(SELECT_PAST_SESSIONS, SessionLog.completed_at, SessionLog.id)
+SELECT_SESSIONS_SINCE = SELECT_PAST_SESSIONS.where(
+    SessionLog.completed_at >= bindparam("start_time")
+)
 
 
 @dataclass(frozen=True)
@@ -58,8 +67,7 @@ class Progress:
 
 
 def list_past_sessions(user_id: uuid.UUID, cursor: Cursor | None, limit: int) -> Page[Any]:
-    statement = SELECT_PAST_SESSIONS.where(SessionLog.user_id == user_id)
-    return fetch_page(statement, SessionLog.completed_at, SessionLog.id, cursor, limit)
+    return PAGED_PAST_SESSIONS.fetch_page(cursor, limit, user_id=user_id)
 
 
 def get_progress(user_id: uuid.UUID) -> Progress:
@@ -95,18 +103,11 @@ def load_logs_by_week(
 ) -> dict[date, list[Any]]:
     """Return the logs of the last WEEK_COUNT weeks, by week start, oldest week first."""
     week_starts = [current_week_start - index * WEEK for index in reversed(range(WEEK_COUNT))]
-    logs = db.session.execute(
-        SELECT_PAST_SESSIONS.where(
-            SessionLog.user_id == user_id,
-            SessionLog.completed_at >= get_local_midnight(week_starts[0], time_zone),
-        )
-    ).all()
-    return {
-        week_start: [
-            log for log in logs if get_week_start(log.completed_at, time_zone) == week_start
-        ]
-        for week_start in week_starts
-    }
+    parameters = {"user_id": user_id, "start_time": get_local_midnight(week_starts[0], time_zone)}
+    logs_by_week = defaultdict(list)
+    for log in execute_statement(SELECT_SESSIONS_SINCE, parameters).all():
+        logs_by_week[get_week_start(log.completed_at, time_zone)].append(log)
+    return {week_start: logs_by_week[week_start] for week_start in week_starts}
 
 
 def summarise_week(week_start: date, logs: list[Any]) -> WeekSummary:

@@ -49,7 +49,7 @@ def list_items() -> Sequence[Any]:
         .outerjoin(MediaAsset, MediaAsset.key == ContentItem.pending_media_key)
         .order_by(ContentItem.updated_at.desc(), ContentItem.id)
     )
-    return db.session.execute(statement).mappings().all()
+    return db.session.execute(statement).all()
 
 
 def get_item(content_id: uuid.UUID) -> dict[str, Any]:
