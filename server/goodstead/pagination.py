@@ -55,9 +55,10 @@ class PagedStatement:
     ) -> None:
         self.get_key = attrgetter(time_column.key, id_column.key)
         direction = asc if oldest_first else desc
-        self.first_page = statement.order_by(direction(time_column), direction(id_column)).limit(
-            bindparam("row_count", type_=Integer)
-        )
+        ordering = direction(time_column), direction(id_column)
+        # PostgreSQL plans a prepared statement again on each execution if its LIMIT is a parameter.
+        row_count = bindparam("row_count", type_=Integer, literal_execute=True)
+        self.first_page = statement.order_by(*ordering).limit(row_count)
         key = tuple_(time_column, id_column)
         cursor = tuple_(
             bindparam("cursor_time", type_=time_column.type),

@@ -2,7 +2,7 @@ import enum
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import CheckConstraint, DateTime, ForeignKey, SmallInteger
+from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Index, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -38,6 +38,19 @@ class TextScale(enum.StrEnum):
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "role", "created_at"),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
+        # The coaches' member directory: its order, and its search for any part of a word.
+        Index("ix_users_sort_name", text("lower(display_name)"), "id"),
+        Index(
+            "ix_users_search",
+            "display_name",
+            "email",
+            postgresql_using="gin",
+            postgresql_ops={"display_name": "gin_trgm_ops", "email": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     # Stored in lower case, which makes the unique constraint case-insensitive.

@@ -59,9 +59,14 @@ PAGED_OPEN_FLAGS = PagedStatement(
 PAGED_WAITING_THREADS = PagedStatement(
     SELECT_WAITING_THREADS, Thread.awaiting_since, Thread.id, oldest_first=True
 )
+SELECT_DELETED_USER_IDS = select(User.id).where(User.deleted_at.is_not(None))
 SELECT_COUNTS = select(
-    SELECT_OPEN_FLAGS.with_only_columns(func.count(PainFlag.id)).label("flag_count"),
-    SELECT_WAITING_THREADS.with_only_columns(func.count(Thread.id)).label("waiting_count"),
+    select(func.count())
+    .where(PainFlag.resolved_at.is_(None), PainFlag.user_id.not_in(SELECT_DELETED_USER_IDS))
+    .label("flag_count"),
+    select(func.count())
+    .where(Thread.awaiting_since.is_not(None), Thread.member_id.not_in(SELECT_DELETED_USER_IDS))
+    .label("waiting_count"),
 )
 
 

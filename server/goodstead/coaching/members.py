@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import func, literal, select, tuple_
+from sqlalchemy import bindparam, func, literal, select, tuple_
 from sqlalchemy.orm import aliased
 
 from goodstead.accounts.models import Profile, User
@@ -16,6 +16,7 @@ from goodstead.extensions import db
 from goodstead.pagination import Page
 from goodstead.programmes.models import PainFlag, SessionLog
 from goodstead.schemas import MAX_PAGE_SIZE
+from goodstead.statements import execute_statement
 
 SELECT_MEMBERS = (
     select(
@@ -44,7 +45,12 @@ SELECT_MEMBER = (
     )
     .join(Profile.user)
     .join(Thread, Thread.member_id == User.id)
-    .where(User.deleted_at.is_(None))
+    .where(User.id == bindparam("member_id"), User.deleted_at.is_(None))
+)
+SELECT_MEMBER_FLAGS = (
+    SELECT_FLAGS.where(PainFlag.user_id == bindparam("member_id"))
+    .order_by(PainFlag.resolved_at.desc().nulls_first(), PainFlag.opened_at)
+    .limit(MAX_PAGE_SIZE)
 )
 
 
@@ -73,18 +79,14 @@ def search_members(search: str, cursor: uuid.UUID | None, limit: int) -> Page[An
         last_name = select(func.lower(last_user.display_name)).where(last_user.id == cursor)
         last_key = tuple_(last_name.scalar_subquery(), literal(cursor))
         statement = statement.where(tuple_(func.lower(User.display_name), User.id) > last_key)
-    rows = db.session.execute(statement.limit(limit + 1)).all()
+    rows = execute_statement(statement.limit(limit + 1)).all()
     return Page(rows[:limit], str(rows[limit - 1].id) if len(rows) > limit else None)
 
 
 def get_member(member_id: uuid.UUID) -> MemberDetail:
-    row = db.session.execute(SELECT_MEMBER.where(User.id == member_id)).one_or_none()
+    row = db.session.execute(SELECT_MEMBER, {"member_id": member_id}).one_or_none()
     if row is None:
         raise NotFoundError("member", member_id)
     profile, user, thread_id, completed_session_count = row
-    flags = db.session.execute(
-        SELECT_FLAGS.where(PainFlag.user_id == member_id)
-        .order_by(PainFlag.resolved_at.desc().nulls_first(), PainFlag.opened_at)
-        .limit(MAX_PAGE_SIZE)
-    ).all()
+    flags = execute_statement(SELECT_MEMBER_FLAGS, {"member_id": member_id}).all()
     return MemberDetail(user, profile, thread_id, completed_session_count, flags)

@@ -29,6 +29,7 @@ from goodstead.errors import ApiError, NotFoundError
 from goodstead.extensions import db
 from goodstead.media.models import MediaAsset
 from goodstead.schemas import MAX_PAGE_SIZE
+from goodstead.statements import execute_statement
 
 HIDING_REPORT_COUNT = 3
 
@@ -74,7 +75,7 @@ SELECT_QUEUE = (
 
 def get_queue(coach: Principal) -> dict[str, Any]:
     """Return the first 100 items that await review: hidden ones first, then the oldest."""
-    rows = db.session.execute(SELECT_QUEUE).all()
+    rows = execute_statement(SELECT_QUEUE).all()
     items = [
         {
             **row._mapping,

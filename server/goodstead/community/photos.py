@@ -22,6 +22,7 @@ from goodstead.extensions import db
 from goodstead.media.delivery import send_asset_file
 from goodstead.media.models import MediaAsset, MediaKind, MediaStatus
 from goodstead.media.storage import ENTRY_FILE_NAMES
+from goodstead.statements import execute_statement
 
 CACHE_CONTROL = "private, max-age=604800"
 PHOTO_COLUMNS = (MediaAsset.width.label("photo_width"), MediaAsset.height.label("photo_height"))
@@ -60,7 +61,7 @@ def send_photo(token: str) -> Response:
         post_id, device_id = map(uuid.UUID, create_signer().unsign(token).decode().split("."))
     except BadSignature as error:
         raise NotFoundError("photo", token) from error
-    viewer = db.session.execute(SELECT_VIEWER, {"device_id": device_id}).first()
+    viewer = execute_statement(SELECT_VIEWER, {"device_id": device_id}).first()
     if viewer is None:
         raise NotFoundError("photo", token)
     image_key = db.session.scalar(

@@ -14,8 +14,8 @@ from goodstead.community.models import (
     Report,
 )
 from goodstead.errors import NotFoundError
-from goodstead.extensions import db
 from goodstead.realtime import get_role_room, notify_change
+from goodstead.statements import execute_statement
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
@@ -40,7 +40,7 @@ LOCK_PUBLIC_POST = (
 
 def lock_public_post(viewer_id: uuid.UUID, post_id: uuid.UUID) -> uuid.UUID | None:
     """Keep a post that the viewer can respond to from being deleted, and return its author_id."""
-    row = db.session.execute(LOCK_PUBLIC_POST, {"viewer_id": viewer_id, "post_id": post_id}).first()
+    row = execute_statement(LOCK_PUBLIC_POST, {"viewer_id": viewer_id, "post_id": post_id}).first()
     if row is None:
         raise NotFoundError("post", post_id)
     author_id: uuid.UUID | None = row.author_id

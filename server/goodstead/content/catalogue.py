@@ -2,6 +2,7 @@
 
 import gzip
 import json
+from datetime import UTC, datetime
 from functools import lru_cache
 
 from flask import Response, request
@@ -11,18 +12,21 @@ from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem
 from goodstead.content.schemas import CatalogueSchema
 from goodstead.extensions import db
+from goodstead.statements import execute_statement
 
+# The latest time alone would miss an edit that commits after a later one. Summing intervals is
+# several times faster than summing each row's epoch, which is a NUMERIC.
+UPDATE_TIME_SUM = func.sum(ContentItem.updated_at - datetime(2020, 1, 1, tzinfo=UTC))
 SELECT_VERSION = select(
-    # The latest time alone would miss an edit that commits after a later one.
-    func.sum(func.extract("epoch", ContentItem.updated_at)),
-    func.count().filter(ContentItem.is_visible_at(bindparam("now"))),
+    select(func.extract("epoch", UPDATE_TIME_SUM)).scalar_subquery(),
+    select(func.count()).where(ContentItem.published_at > bindparam("now")).scalar_subquery(),
 )
 
 
 def get_catalogue_version() -> str:
     """Return a value that changes when an item is edited, or a scheduled item becomes visible."""
-    checksum, item_count = db.session.execute(SELECT_VERSION, {"now": get_current_time()}).one()
-    return f"{checksum}-{item_count}"
+    checksum, scheduled_count = execute_statement(SELECT_VERSION, {"now": get_current_time()}).one()
+    return f"{checksum}-{scheduled_count}"
 
 
 @lru_cache(maxsize=1)

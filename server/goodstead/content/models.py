@@ -3,7 +3,7 @@ import uuid
 from datetime import datetime
 from functools import cached_property
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, and_
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goodstead.database import Base, UpdateTime, UuidPrimaryKey
@@ -100,6 +100,7 @@ class Space(Base):
 class ContentItem(Base):
     __tablename__ = "content_items"
     __table_args__ = (
+        Index(None, "discipline_id", "duration_sec"),
         CheckConstraint("NOT (premium AND discipline_id = 'beginner')", name="beginner_is_free"),
         CheckConstraint("status <> 'published' OR published_at IS NOT NULL", name="published_at"),
     )

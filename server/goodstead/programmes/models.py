@@ -3,7 +3,7 @@ import uuid
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -99,7 +99,14 @@ class SessionLog(Base):
 
     __tablename__ = "session_logs"
     __table_args__ = (
-        Index(None, "user_id", "completed_at", "id"),
+        # A member's logs are spread over the table, so the index holds what the screens read.
+        Index(
+            "ix_session_logs_history",
+            "user_id",
+            "completed_at",
+            "id",
+            postgresql_include=["content_id", "stopped_early", "active_seconds", "effort", "pain"],
+        ),
         CheckConstraint("effort BETWEEN 1 AND 5", name="effort"),
         CheckConstraint("pain BETWEEN 0 AND 10", name="pain"),
     )
@@ -123,6 +130,7 @@ class PainFlag(Base):
     """A pain rating of 7 or more, or a report of feeling unwell, that a coach must resolve."""
 
     __tablename__ = "pain_flags"
+    __table_args__ = (Index(None, "opened_at", "id", postgresql_where=text("resolved_at IS NULL")),)
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[OwnerId] = mapped_column(index=True)

@@ -33,6 +33,7 @@ VIDEO_COLUMNS = [
     ContentItem.kind,
     ContentItem.title,
     ContentItem.summary,
+    ContentItem.media_key,
     ContentItem.poster_key,
     ContentItem.duration_sec,
     ContentItem.page_count,
@@ -117,12 +118,12 @@ SELECT_PLAN_ROWS = (
 SELECT_LOGS = (
     select(
         SessionLog.completed_at,
-        ContentItem.level,
+        # With a join, PostgreSQL would scan the whole catalogue.
+        select(ContentItem.level).where(ContentItem.id == SessionLog.content_id).scalar_subquery(),
         SessionLog.effort,
         SessionLog.pain,
         SessionLog.stopped_early,
     )
-    .join_from(SessionLog, ContentItem)
     .where(
         SessionLog.user_id == USER_ID,
         SessionLog.completed_at >= bindparam("start_time"),
