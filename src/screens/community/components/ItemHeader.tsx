@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import type {Author} from '../../../api/community';
 import {Text} from '../../../components/Text';
+import {useRelativeTime} from '../../../hooks/useRelativeTime';
 import {formatTimeAgo} from '../../../utils/format';
 import {AuthorAvatar} from './AuthorAvatar';
 import {AuthorName} from './AuthorName';
@@ -17,14 +18,15 @@ export function ItemHeader({
   createdAt,
   children,
 }: PropsWithChildren<ItemHeaderProps>) {
+  const timeAgo = useRelativeTime(createdAt, formatTimeAgo);
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
       <View className="max-w-full flex-row items-center gap-3">
         <AuthorAvatar author={author} size={44} />
-        <View className="shrink">
+        <View accessible className="shrink">
           <AuthorName author={author} />
           <Text variant="label" color="textSecondary">
-            {formatTimeAgo(createdAt)}
+            {timeAgo}
           </Text>
         </View>
       </View>
