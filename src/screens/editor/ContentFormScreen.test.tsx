@@ -99,6 +99,17 @@ describe('uploading', () => {
     await expectText('Ready • 10 min');
   });
 
+  test('changing the type discards a failed upload', async () => {
+    apiMock.onPost('/media').networkError();
+    await openForm();
+    await pressControl(/^Choose a video/);
+    await expectText('Not uploaded');
+
+    await pressControl('Audio', 'radio');
+
+    await expectText('Choose a recording');
+  });
+
   test('an oversized file is refused without a request', async () => {
     const {filePicker} = await openForm();
     filePicker.result.file = {...FILE, sizeBytes: 8_000_000_001};
@@ -347,4 +358,15 @@ describe('the preview', () => {
       source: {uri: `https://api.example.test${item.media.url}`},
     });
   });
+});
+
+test('a second save waits for the first to finish', async () => {
+  await openForm(createEditorContent({status: 'draft'}));
+  apiMock.onPut(ITEM_PATH).reply(() => new Promise(() => {}));
+  await pressControl('Publish');
+  await waitForSave();
+
+  await pressControl('Save draft');
+
+  expect(apiMock.history.put).toHaveLength(1);
 });

@@ -111,7 +111,12 @@ export function ContentForm({
           <KindField isLocked={isUploading || mediaKey !== null} />
         )}
         {mediaKind && (
-          <MediaField kind={mediaKind} asset={media} currentKey={currentKey} />
+          <MediaField
+            key={mediaKind}
+            kind={mediaKind}
+            asset={media}
+            currentKey={currentKey}
+          />
         )}
         <ContentTextField name="title" />
         <ContentTextField name="summary" lineCount={2} />

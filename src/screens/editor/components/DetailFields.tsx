@@ -22,6 +22,7 @@ export function DetailFields({kind}: {kind: ContentKind}) {
   }));
   const spaceField = (
     <SelectField
+      key="spaceId"
       name="spaceId"
       options={isVideo ? [noneOption, ...spaceOptions] : spaceOptions}
     />

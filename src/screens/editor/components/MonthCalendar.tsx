@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {CalendarDay} from './CalendarDay';
 
 const DAYS_PER_WEEK = 7;
@@ -34,7 +35,9 @@ interface MonthCalendarProps {
 export function MonthCalendar({selectedDay, onSelect}: MonthCalendarProps) {
   const {t} = useTranslation('editor', {keyPrefix: 'calendar'});
   const [month, setMonth] = useState((selectedDay ?? dayjs()).startOf('month'));
+  const monthName = month.format('MMMM YYYY');
   const weeks = listWeeks(month);
+  useAnnouncement(monthName);
   return (
     // The negative margin fits seven 48 dp columns on a 360 dp screen.
     <View className="-mx-3">
@@ -46,11 +49,10 @@ export function MonthCalendar({selectedDay, onSelect}: MonthCalendarProps) {
           onPress={() => setMonth(month.subtract(1, 'month'))}
         />
         <Text
-          aria-live="polite"
           variant="subheading"
           maxScale={1.6}
           className="flex-1 text-center">
-          {month.format('MMMM YYYY')}
+          {monthName}
         </Text>
         <IconButton
           variant="soft"

@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import type {ContentItem} from '../../../api/content';
 import {Badge} from '../../../components/Badge';
 import {NoticeBanner} from '../../../components/NoticeBanner';
+import {SessionFacts} from '../../../components/SessionFacts';
 import {Text} from '../../../components/Text';
 import {formatConditions} from '../../../utils/contentDetails';
-import {SessionFacts} from '../../../components/SessionFacts';
 
 export function PreviewDetails({item}: {item: ContentItem}) {
   const {t} = useTranslation(['common', 'editor']);

@@ -1,10 +1,10 @@
 import {type ReactNode, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Video, {type VideoRef} from 'react-native-video';
+import {Captions} from '../../../components/Captions';
 import {SeekBar} from '../../../components/SeekBar';
 import {TransportControls} from '../../../components/TransportControls';
 import {PlaybackTimeline} from '../../../utils/PlaybackTimeline';
-import {Captions} from '../../../components/Captions';
 
 interface PreviewPlayerProps {
   uri: string;

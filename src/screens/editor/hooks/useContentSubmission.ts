@@ -59,6 +59,10 @@ export function useContentSubmission(
   }
 
   function submitForm(status: ContentStatus, shouldOverwrite = false): void {
+    // A second request would carry the same version, and be refused as a conflict.
+    if (mutation.isPending) {
+      return;
+    }
     mutation.reset();
     form.clearErrors();
     form.handleSubmit(values =>
