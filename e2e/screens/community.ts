@@ -49,6 +49,12 @@ async function openSeededFeed(page: Page) {
   return posts;
 }
 
+async function openPhoto(page: Page) {
+  await openSeededFeed(page);
+  await page.getByRole('button', {name: 'Open the photo'}).first().click();
+  await expectText(page, 'Zoom in');
+}
+
 async function openModeration(page: Page) {
   await openApp(page, coach);
   await openTab(page, 'Moderation');
@@ -127,10 +133,11 @@ export const communityScenarios: ScreenScenarios = {
     await navigateTo(page, 'Post', {postId: randomUUID()});
     await expectText(page, 'This post is no longer here');
   },
-  async photo(page) {
-    await openSeededFeed(page);
-    await page.getByRole('button', {name: 'Open the photo'}).first().click();
-    await expectText(page, 'Zoom in');
+  photo: openPhoto,
+  async 'photo-zoomed'(page) {
+    await openPhoto(page);
+    await pressButton(page, 'Zoom in');
+    await expectText(page, 'Zoom out');
   },
   guidelines: openGuidelinesAsNewMember,
   async composer(page) {
@@ -168,6 +175,14 @@ export const communityScenarios: ScreenScenarios = {
     await openModeration(page);
     await pressButton(page, 'Suspend Ray T.');
     await expectText(page, 'Suspend posting');
+  },
+  async 'suspended-members'(page) {
+    await stubResponse(page, '/moderation/suspensions', {
+      items: [{id: randomUUID(), name: 'Ray T.', isCoach: false}],
+    });
+    await openModeration(page);
+    await pressButton(page, 'Suspended members');
+    await expectText(page, 'Allow posting');
   },
   async 'coach-feed'(page) {
     await stubSeededFeed(page, coach);
