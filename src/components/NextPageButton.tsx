@@ -6,7 +6,15 @@ import {getErrorMessage} from '../utils/errorMessages';
 import {Button} from './Button';
 import {FieldError} from './FieldError';
 
-type PagedQuery = UseInfiniteQueryResult<unknown>;
+export type PagedQuery = Pick<
+  UseInfiniteQueryResult,
+  | 'error'
+  | 'hasNextPage'
+  | 'isError'
+  | 'isFetching'
+  | 'isFetchingNextPage'
+  | 'isFetchNextPageError'
+> & {fetchNextPage(): void};
 
 /** For a list's `onEndReached`. After a failure, only the button tries again. */
 export function loadNextPage(query: PagedQuery): void {

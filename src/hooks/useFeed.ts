@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
+  onlineManager,
   type QueryFunctionContext,
   skipToken,
   useMutation,
@@ -54,6 +55,12 @@ export function useFeed() {
       ),
   });
 
+  function fetchNextPage(): void {
+    if (feed?.nextCursor && onlineManager.isOnline()) {
+      nextPageMutation.mutate(feed.nextCursor);
+    }
+  }
+
   function showNewPosts(): void {
     client.setQueryData(
       communityKeys.displayedFeed,
@@ -66,17 +73,19 @@ export function useFeed() {
     firstPageQuery,
     posts: feed?.items,
     hasNewPosts: !!feed && !!firstPage && hasUndisplayedPosts(feed, firstPage),
-    hasNextPage: Boolean(feed?.nextCursor),
-    hasNextPageFailed: nextPageMutation.isError,
+    paging: {
+      error: nextPageMutation.error,
+      hasNextPage: Boolean(feed?.nextCursor),
+      isError: nextPageMutation.isError,
+      isFetching: nextPageMutation.isPending,
+      isFetchingNextPage: nextPageMutation.isPending,
+      isFetchNextPageError: nextPageMutation.isError,
+      fetchNextPage,
+    },
     showNewPosts,
     async refresh(): Promise<void> {
       if ((await firstPageQuery.refetch()).isSuccess) {
         showNewPosts();
-      }
-    },
-    loadNextPage(): void {
-      if (feed?.nextCursor && !nextPageMutation.isPending) {
-        nextPageMutation.mutate(feed.nextCursor);
       }
     },
   };

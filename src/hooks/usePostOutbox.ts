@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import {v4 as generateUuid} from 'uuid';
 import type {LocalFile} from '../native/LocalFile';
 import {useServices} from '../native/services';
@@ -35,15 +34,4 @@ export function usePostOutbox() {
       }
     },
   };
-}
-
-export function useStoredPhotoUri({path}: StoredPhoto): string | undefined {
-  const {fileStorage} = useServices();
-  return useQuery({
-    queryKey: ['storedPhotoUri', path],
-    queryFn: () => fileStorage.getUri(path),
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
-  }).data;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import {AccessibilityInfo} from 'react-native';
 import {apiMock} from '../../../jest/apiMock';
 import {
   createMessage,
@@ -140,12 +141,13 @@ test('a refused message is sent by Retry', async () => {
   expect(await screen.findByText(/Delivered/)).toBeVisible();
 });
 
-test('a refused message can be deleted', async () => {
+test('a refused message is deleted after confirming', async () => {
   threadApi.refuseMessage = () => 422;
   await openChat();
   await sendMessage('Good morning');
 
   fireEvent.press(await screen.findByRole('button', {name: 'Delete'}));
+  fireEvent.press(await screen.findByRole('button', {name: 'Yes, delete it'}));
 
   expect(await screen.findByText('Ask us anything')).toBeVisible();
 });
@@ -225,4 +227,18 @@ test('a reply is not marked as read while another tab is open', async () => {
   await screen.findByText('Yes, gently.', {includeHiddenElements: true});
   await screen.findByRole('tab', {name: 'Coach, 1 new'});
   expect(threadApi.messages[0].readAt).toBeNull();
+});
+
+test('a reply that arrives in the open chat is announced', async () => {
+  await openChat();
+  await screen.findByText('Ask us anything');
+  threadApi.addMessage({isFromCoach: true, text: 'Try the chair version.'});
+
+  FakeSocket.latest.emit('changed', 'chat');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'New message: Try the chair version.',
+    ),
+  );
 });

@@ -1,12 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import {focusManager} from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Message} from '../../api/chat';
 import {useMarkMessagesRead} from '../../hooks/chatQueries';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsOnline} from '../../hooks/useIsOnline';
 
-/** Reports the messages up to `lastReceivedMessage` as read, once they are on screen. */
+/** Once an unread `lastReceivedMessage` is on screen, announces it and reports the thread as read. */
 export function useReadReceipts(lastReceivedMessage?: Message): void {
+  const {t} = useTranslation('chat');
   const {mutate: markMessagesRead} = useMarkMessagesRead();
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
@@ -14,10 +17,15 @@ export function useReadReceipts(lastReceivedMessage?: Message): void {
   );
   const isOnline = useIsOnline();
   const canReport = isScreenFocused && isAppActive && isOnline;
+  const unreadMessage =
+    canReport && lastReceivedMessage?.readAt === null
+      ? lastReceivedMessage
+      : null;
 
+  useAnnouncement(unreadMessage && t('newMessage', {text: unreadMessage.text}));
   useEffect(() => {
-    if (canReport && lastReceivedMessage?.readAt === null) {
-      markMessagesRead(lastReceivedMessage);
+    if (unreadMessage) {
+      markMessagesRead(unreadMessage);
     }
-  }, [canReport, lastReceivedMessage, markMessagesRead]);
+  }, [unreadMessage, markMessagesRead]);
 }

@@ -101,7 +101,8 @@ export function MessageList({
     return (
       <ScrollView
         contentContainerStyle={contentStyle}
-        keyboardDismissMode="on-drag">
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled">
         {messages ? (
           emptyState
         ) : (

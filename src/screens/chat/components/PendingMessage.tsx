@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {NewMessage} from '../../../api/chat';
 import {Button} from '../../../components/Button';
+import {DiscardButton} from '../../../components/DiscardButton';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useOutbox} from '../../../hooks/useOutbox';
 import type {OutboxEntry} from '../../../store/outbox/outboxSlice';
@@ -25,12 +26,7 @@ export function PendingMessage({entry}: {entry: OutboxEntry<NewMessage>}) {
       />
       {hasFailed && (
         <View className="flex-row flex-wrap justify-end gap-2">
-          <Button
-            isSmall
-            variant="dangerOutline"
-            label={t('actions.delete')}
-            onPress={() => discard(entry.id)}
-          />
+          <DiscardButton onDiscard={() => discard(entry.id)} />
           <Button
             isSmall
             label={t('actions.retry')}

@@ -44,8 +44,14 @@ export function CommentList({post, postQuery}: CommentListProps) {
   const queuedIds = queuedEntries.map(entry => entry.payload.id);
   const comments = query.data?.filter(({id}) => !queuedIds.includes(id));
 
+  // The list follows a comment that is being sent, until the user scrolls.
+  const sendingEntryId = queuedEntries
+    .filter(entry => !entry.errorCode)
+    .at(-1)?.id;
+  const entryIdAtLastDrag = useRef<string>(undefined);
+
   function revealQueuedComment(_width: number, height: number): void {
-    if (queuedEntries.length > 0) {
+    if (sendingEntryId && sendingEntryId !== entryIdAtLastDrag.current) {
       listRef.current?.scrollToOffset({offset: height, animated: false});
     }
   }
@@ -57,6 +63,9 @@ export function CommentList({post, postQuery}: CommentListProps) {
       keyExtractor={comment => comment.id}
       renderItem={({item}) => <ItemCard kind="comment" item={item} />}
       onContentSizeChange={revealQueuedComment}
+      onScrollBeginDrag={() => {
+        entryIdAtLastDrag.current = sendingEntryId;
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentContainerStyle}

@@ -5,6 +5,7 @@ import {FlatList, View} from 'react-native';
 import type {Post} from '../../../api/community';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
+import {loadNextPage} from '../../../components/NextPageButton';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {SkeletonRows} from '../../../components/SkeletonRows';
 import {StaleDataBanner} from '../../../components/StaleDataBanner';
@@ -61,7 +62,7 @@ export function Feed({header, emptyAction}: FeedProps) {
         keyExtractor={post => post.id}
         renderItem={({item}) => <PostCard post={item} />}
         initialNumToRender={5}
-        onEndReached={feed.loadNextPage}
+        onEndReached={() => loadNextPage(feed.paging)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={contentContainerStyle}
@@ -97,13 +98,7 @@ export function Feed({header, emptyAction}: FeedProps) {
           </View>
         }
         ListFooterComponent={
-          posts?.length ? (
-            <FeedFooter
-              hasNextPage={feed.hasNextPage}
-              hasFailed={feed.hasNextPageFailed}
-              onRetry={feed.loadNextPage}
-            />
-          ) : null
+          posts?.length ? <FeedFooter paging={feed.paging} /> : null
         }
       />
       {feed.hasNewPosts && queuedEntries.every(entry => entry.errorCode) && (

@@ -1,42 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {NoticeBanner} from '../../../components/NoticeBanner';
+import {
+  NextPageButton,
+  type PagedQuery,
+} from '../../../components/NextPageButton';
 import {Text} from '../../../components/Text';
-import {useTheme} from '../../../themes/useTheme';
 
-interface FeedFooterProps {
-  hasNextPage: boolean;
-  hasFailed: boolean;
-  onRetry(): void;
-}
-
-export function FeedFooter({hasNextPage, hasFailed, onRetry}: FeedFooterProps) {
-  const {t} = useTranslation(['community', 'common']);
+export function FeedFooter({paging}: {paging: PagedQuery}) {
+  const {t} = useTranslation('community');
   const navigation = useNavigation();
-  const {colors} = useTheme();
-  if (hasFailed) {
-    return (
-      <NoticeBanner tone="warning" message={t('feed.olderFailed')}>
-        <Button isSmall label={t('common:actions.retry')} onPress={onRetry} />
-      </NoticeBanner>
-    );
+  if (paging.hasNextPage) {
+    return <NextPageButton query={paging} label={t('feed.showOlder')} />;
   }
   return (
     <View className="items-center gap-1 pt-2">
-      {hasNextPage && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Text variant="label" weight="medium" className="text-center">
-        {t(hasNextPage ? 'feed.loadingOlder' : 'feed.end')}
+        {t('feed.end')}
       </Text>
-      {!hasNextPage && (
-        <Button
-          isSmall
-          variant="text"
-          label={t('guidelines.title')}
-          onPress={() => navigation.navigate('CommunityGuidelines')}
-        />
-      )}
+      <Button
+        isSmall
+        variant="text"
+        label={t('guidelines.title')}
+        onPress={() => navigation.navigate('CommunityGuidelines')}
+      />
     </View>
   );
 }

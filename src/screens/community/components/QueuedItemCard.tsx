@@ -1,11 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import {type PropsWithChildren, type ReactNode, useState} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../../../components/Badge';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {DiscardButton} from '../../../components/DiscardButton';
 import {FieldError} from '../../../components/FieldError';
 import {Text} from '../../../components/Text';
 import type {OutboxEntry} from '../../../store/outbox/outboxSlice';
@@ -27,26 +26,17 @@ export function QueuedItemCard({
   onDiscard,
   children,
 }: PropsWithChildren<QueuedItemCardProps>) {
-  const {t} = useTranslation(['community', 'common']);
+  const {t} = useTranslation();
   const author = useOwnAuthor();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card
       className="gap-2.5"
       outlineColor={entry.errorCode ? 'danger' : undefined}>
       <ItemHeader author={author} createdAt={entry.createdAt}>
         {entry.errorCode ? (
-          <Badge
-            label={t('common:badges.notSent')}
-            tone="danger"
-            icon={CircleAlert}
-          />
+          <Badge label={t('badges.notSent')} tone="danger" icon={CircleAlert} />
         ) : (
-          <Badge
-            label={t('common:badges.sending')}
-            tone="warning"
-            icon={Clock}
-          />
+          <Badge label={t('badges.sending')} tone="warning" icon={Clock} />
         )}
       </ItemHeader>
       <Text selectable>{entry.payload.text}</Text>
@@ -55,21 +45,7 @@ export function QueuedItemCard({
         <>
           <FieldError message={getErrorCodeMessage(entry.errorCode)} />
           {recoveryActions}
-          <Button
-            isSmall
-            variant="text"
-            label={t('common:actions.delete')}
-            onPress={() => setIsConfirming(true)}
-          />
-          <ConfirmDialog
-            isVisible={isConfirming}
-            isDestructive
-            title={t('failed.discardTitle')}
-            message={t('failed.discardMessage')}
-            confirmLabel={t('common:actions.delete')}
-            onConfirm={onDiscard}
-            onCancel={() => setIsConfirming(false)}
-          />
+          <DiscardButton onDiscard={onDiscard} />
         </>
       )}
     </Card>

@@ -19,6 +19,9 @@ export function ReviewButtons({item}: {item: ReportedItem}) {
     mutation: UseMutationResult<void, Error, void>,
     confirmation: string,
   ): void {
+    if (restoreMutation.isPending || removeMutation.isPending) {
+      return;
+    }
     mutation.mutate(undefined, {
       onSuccess: () => showToast(confirmation),
       onError: showErrorToast,
