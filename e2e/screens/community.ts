@@ -105,8 +105,10 @@ export const communityScenarios: ScreenScenarios = {
   },
   async 'feed-restricted'(page) {
     const [post] = await stubSeededFeed(page, subscriber);
+    const {id, displayName} = await signInToApi(page, subscriber);
+    const author = {id, name: displayName, isCoach: false};
     await stubResponse(page, '/posts', {
-      items: [{...post, status: 'hidden'}],
+      items: [{...post, author, status: 'hidden'}],
       nextCursor: null,
     });
     await stubResponse(page, '/posting-status', {

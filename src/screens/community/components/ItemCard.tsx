@@ -1,10 +1,14 @@
-import type {PropsWithChildren} from 'react';
+import {type PropsWithChildren, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ItemReference, Post, PostComment} from '../../../api/community';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useTheme} from '../../../themes/useTheme';
-import {ItemActionButton} from './ItemActionButton';
+import {selectItemAction} from '../itemActions';
+import {useAuthorName} from '../useAuthorName';
 import {ItemHeader} from './ItemHeader';
 import {ItemStatusNotice} from './ItemStatusNotice';
 
@@ -21,12 +25,20 @@ export function ItemCard({
   onRemoved,
   children,
 }: PropsWithChildren<ItemCardProps>) {
+  const {t} = useTranslation('community');
   const {isExtraLargeText} = useTheme();
+  const authorName = useAuthorName(item.author);
+  const action = selectItemAction(useCurrentUser(), item.author);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const actionButton = (
-    <ItemActionButton
-      item={{kind, id: item.id}}
-      author={item.author}
-      onRemoved={onRemoved}
+    <Button
+      isSmall
+      variant="quiet"
+      icon={action.icon}
+      label={t(`${action.name}.action`)}
+      accessibilityLabel={t(`${action.name}.label.${kind}`, {name: authorName})}
+      onPress={() => setIsDialogOpen(true)}
+      className="-mr-3"
     />
   );
   return (
@@ -39,6 +51,14 @@ export function ItemCard({
       {children}
       {isExtraLargeText && (
         <View className="-mb-2 items-end">{actionButton}</View>
+      )}
+      {isDialogOpen && (
+        <action.Dialog
+          item={{kind, id: item.id}}
+          author={item.author}
+          onClose={() => setIsDialogOpen(false)}
+          onRemoved={onRemoved}
+        />
       )}
     </Card>
   );

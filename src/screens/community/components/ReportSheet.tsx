@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Author, ReportReason} from '../../../api/community';
 import {Button} from '../../../components/Button';
+import {Divider} from '../../../components/Divider';
 import {FieldError} from '../../../components/FieldError';
 import {RadioGroup} from '../../../components/RadioGroup';
 import {Sheet} from '../../../components/Sheet';
@@ -93,6 +94,7 @@ export function ReportSheet({
       />
       {author && !author.isCoach && (
         <>
+          <Divider className="my-1" />
           <Button
             isSmall
             variant="dangerOutline"
