@@ -115,7 +115,7 @@ export const coachingScenarios: ScreenScenarios = {
   async 'members-no-match'(page) {
     await openApp(page, seededAccounts.coach);
     await openTab(page, 'Members');
-    await page.getByRole('textbox', {name: 'Search members'}).fill('Zebedee');
+    await page.getByRole('textbox', {name: 'Find a member'}).fill('Zebedee');
     await waitForText(page, 'No member matches');
   },
   member: openFlaggedMember,

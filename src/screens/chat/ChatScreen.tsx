@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
@@ -14,6 +15,7 @@ export function ChatScreen() {
   return (
     <Screen background="gradient">
       <ChatHeader threadId={threadId} />
+      <View className="h-px bg-border-strong opacity-30" />
       <MessageList
         threadId={threadId}
         emptyState={

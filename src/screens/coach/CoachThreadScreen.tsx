@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
+import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {NoticeBanner} from '../../components/NoticeBanner';
@@ -42,6 +43,7 @@ export function CoachThreadScreen({
           )
         }
       />
+      <Divider />
       <MessageList
         threadId={threadId}
         emptyState={

@@ -37,7 +37,7 @@ test('the next page follows the first', async () => {
 });
 
 test('a search without matches says so', async () => {
-  fireEvent.changeText(screen.getByLabelText('Search members'), ' zebedee ');
+  fireEvent.changeText(screen.getByLabelText('Find a member'), ' zebedee ');
 
   expect(await screen.findByText('No member matches')).toBeVisible();
 });

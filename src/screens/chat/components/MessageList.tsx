@@ -25,7 +25,7 @@ const contentStyle = {
   flexGrow: 1,
   gap: 10,
   paddingHorizontal: 16,
-  paddingVertical: 4,
+  paddingVertical: 8,
 };
 // In an inverted list this keeps a short conversation at the top, and the notices at the bottom.
 const noticesStyle = {flexGrow: 1};

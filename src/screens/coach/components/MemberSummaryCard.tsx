@@ -41,8 +41,14 @@ export function MemberSummaryCard({member}: {member: MemberDetail}) {
           <View
             key={label}
             accessible
-            className={isLargeText ? 'min-w-[40%] grow' : ''}>
-            <Text variant="caption" color="textSecondary">
+            className={
+              isLargeText
+                ? 'w-full flex-row flex-wrap items-center justify-between gap-x-3'
+                : ''
+            }>
+            <Text
+              variant={isLargeText ? 'label' : 'caption'}
+              color="textSecondary">
               {label}
             </Text>
             <Text variant="button">{value}</Text>
