@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {ArticleBody} from '../../components/ArticleBody';
 import {ContentImage} from '../../components/ContentImage';
 import {Divider} from '../../components/Divider';
+import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {SeekBar} from '../../components/SeekBar';
@@ -16,9 +17,10 @@ import {AudioStatusNotice} from './components/AudioStatusNotice';
 import {useAudioPlayer} from './useAudioPlayer';
 
 export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
-  const {t} = useTranslation('spaces');
-  const {track, start, togglePaused} = useAudioPlayer();
-  const requestedItem = useCatalogueItem(route.params.contentId);
+  const {contentId} = route.params;
+  const {t} = useTranslation(['spaces', 'errors']);
+  const {track, start} = useAudioPlayer();
+  const requestedItem = useCatalogueItem(contentId);
   useEffect(() => {
     if (requestedItem) {
       start(requestedItem);
@@ -26,8 +28,15 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
   }, [requestedItem, start]);
 
   const header = <NavigationHeader title={t('audio.title')} />;
-  if (!track) {
-    return <ScrollScreen background="surface" header={header} />;
+  // Until the effect has run, `track` is null or still the previous item.
+  if (track?.item.id !== contentId) {
+    return (
+      <ScrollScreen background="surface" header={header}>
+        {!requestedItem && (
+          <EmptyState scene="emptySearch" title={t('errors:not_found')} />
+        )}
+      </ScrollScreen>
+    );
   }
   const {item, playback} = track;
   const {status, detail} = playback;
@@ -51,7 +60,7 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
         />
         <TransportControls
           isPaused={playback.isPaused}
-          onTogglePaused={togglePaused}
+          onTogglePaused={playback.togglePaused}
           onSeekBy={playback.seekBy}
         />
       </View>

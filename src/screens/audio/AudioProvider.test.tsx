@@ -163,3 +163,11 @@ test('an episode that the server refuses opens the paywall', async () => {
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Paywall'));
 });
+
+test('the full player explains an episode that has left the catalogue', async () => {
+  await startEpisode();
+
+  await navigateTo('AudioPlayer', {contentId: createSpaceItem('audio').id});
+
+  expect(await screen.findByText('This is no longer available.')).toBeVisible();
+});

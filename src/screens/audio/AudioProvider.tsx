@@ -4,9 +4,6 @@ import {navigationRef} from '../../navigation/navigators';
 import {BackgroundAudio} from './components/BackgroundAudio';
 import {AudioPlayerContext, type AudioTrack} from './useAudioPlayer';
 
-/** The last progress event can come this long before the end. */
-const END_TOLERANCE_SEC = 1;
-
 /** Plays one audio item at a time. It wraps the navigator, so playback outlives every screen. */
 export function AudioProvider({children}: PropsWithChildren) {
   const [item, setItem] = useState<ContentItem | null>(null);
@@ -18,16 +15,6 @@ export function AudioProvider({children}: PropsWithChildren) {
       setItem(current => (current?.id === newItem.id ? current : newItem)),
     [],
   );
-
-  function togglePaused(): void {
-    if (playback) {
-      const {isPaused, durationSec, timeline} = playback;
-      if (isPaused && durationSec - timeline.positionSec < END_TOLERANCE_SEC) {
-        playback.seekTo(0);
-      }
-      playback.setIsPaused(!isPaused);
-    }
-  }
 
   const setIsPaused = playback?.setIsPaused;
   useEffect(
@@ -52,8 +39,7 @@ export function AudioProvider({children}: PropsWithChildren) {
   }, [refusedContentId]);
 
   return (
-    <AudioPlayerContext
-      value={{track, start, togglePaused, close: () => setItem(null)}}>
+    <AudioPlayerContext value={{track, start, close: () => setItem(null)}}>
       {children}
       {item && (
         <BackgroundAudio key={item.id} item={item} onTrackChange={setTrack} />

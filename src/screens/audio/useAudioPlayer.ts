@@ -12,7 +12,6 @@ export interface AudioPlayer {
   track: AudioTrack | null;
   /** Replaces the track. It has no effect if `item` is already loaded. */
   start(item: ContentItem): void;
-  togglePaused(): void;
   close(): void;
 }
 

@@ -19,7 +19,7 @@ import {useAudioPlayer} from '../useAudioPlayer';
 export function AudioRow({item}: {item: ContentItem}) {
   const {t} = useTranslation('library');
   const {isExtraLargeText, textScale} = useTheme();
-  const {track, start, togglePaused} = useAudioPlayer();
+  const {track, start} = useAudioPlayer();
   const {isLocked, openContent} = useOpenContent();
   const isOnline = useIsOnline();
   const isLoaded = track?.item.id === item.id;
@@ -27,7 +27,7 @@ export function AudioRow({item}: {item: ContentItem}) {
 
   function handlePress(): void {
     if (isLoaded) {
-      togglePaused();
+      track.playback.togglePaused();
     } else if (isOnline && !isLocked(item)) {
       start(item);
     } else {

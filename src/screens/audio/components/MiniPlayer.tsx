@@ -18,7 +18,7 @@ export function MiniPlayer() {
   const {t} = useTranslation('spaces');
   const {isExtraLargeText} = useTheme();
   const navigation = useNavigation();
-  const {track, togglePaused, close} = useAudioPlayer();
+  const {track, close} = useAudioPlayer();
   if (!track) {
     return null;
   }
@@ -58,7 +58,7 @@ export function MiniPlayer() {
             playback.isPaused ? 'audio.play' : 'audio.pause',
             {title},
           )}
-          onPress={togglePaused}
+          onPress={playback.togglePaused}
         />
         <Pressable
           role="button"
