@@ -1,4 +1,4 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useServices} from '../native/services';
 import type {Download} from '../store/downloadsSlice';
@@ -35,17 +35,5 @@ export function useShareDownloadMutation({title, localPath}: Download) {
         mimeType: 'application/pdf',
       }),
     onError: showErrorToast,
-  });
-}
-
-/** Resolves the URI on each use, because an iOS update moves the documents directory. */
-export function useDownloadUriQuery({localPath}: Download) {
-  const {fileStorage} = useServices();
-  return useQuery({
-    queryKey: ['downloadUri', localPath],
-    queryFn: () => fileStorage.getUri(localPath),
-    networkMode: 'always',
-    staleTime: 'static',
-    gcTime: 0,
   });
 }

@@ -9,9 +9,9 @@ import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {LibraryStackParamList} from '../../navigation/LibraryNavigator';
 import {DISCIPLINE_IDS} from '../../utils/content';
+import {countVideos} from '../../utils/videoFilters';
 import {DisciplineTile} from './components/DisciplineTile';
 import {SearchButton} from './components/SearchButton';
-import {countVideos} from './videoFilters';
 
 export function LibraryScreen({
   navigation,

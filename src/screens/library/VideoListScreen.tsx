@@ -22,14 +22,14 @@ import type {LibraryStackParamList} from '../../navigation/LibraryNavigator';
 import {formatVideoDetails} from '../../utils/contentDetails';
 import {sortByAccess} from '../../utils/contentSelection';
 import {joinDetails} from '../../utils/format';
-import {NoVideosState} from './components/NoVideosState';
-import {VideoFilterBar} from './components/VideoFilterBar';
 import {
   clearFilters,
   createSearchIndex,
   DEFAULT_FILTERS,
   filterVideos,
-} from './videoFilters';
+} from '../../utils/videoFilters';
+import {NoVideosState} from './components/NoVideosState';
+import {VideoFilterBar} from './components/VideoFilterBar';
 
 function renderVideo({item}: {item: ContentItem}) {
   return <ContentRow item={item} details={formatVideoDetails(item)} />;

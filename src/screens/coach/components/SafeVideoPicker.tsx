@@ -14,7 +14,7 @@ import {
   createSearchIndex,
   DEFAULT_FILTERS,
   filterVideos,
-} from '../../library/videoFilters';
+} from '../../../utils/videoFilters';
 import type {DraftRow} from '../programmeDraft';
 import {SafeVideoRow} from './SafeVideoRow';
 

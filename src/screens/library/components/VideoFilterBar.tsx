@@ -9,7 +9,7 @@ import {SwitchRow} from '../../../components/SwitchRow';
 import {useTheme} from '../../../themes/useTheme';
 import {LEVELS} from '../../../utils/content';
 import {formatConditions} from '../../../utils/contentDetails';
-import {DURATION_BANDS, type VideoFilters} from '../videoFilters';
+import {DURATION_BANDS, type VideoFilters} from '../../../utils/videoFilters';
 
 interface VideoFilterBarProps {
   filters: VideoFilters;

@@ -13,10 +13,10 @@ import {NavigationHeader} from '../../../components/NavigationHeader';
 import {Screen} from '../../../components/Screen';
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import {
-  useDownloadUriQuery,
   useRemoveDownloadMutation,
   useShareDownloadMutation,
 } from '../../../hooks/downloadQueries';
+import {useStoredFileUriQuery} from '../../../hooks/useStoredFileUriQuery';
 import {useServices} from '../../../native/services';
 import type {Download} from '../../../store/downloadsSlice';
 
@@ -24,7 +24,7 @@ export function ToolViewer({download}: {download: Download}) {
   const {t} = useTranslation('spaces', {keyPrefix: 'tools'});
   const {PdfViewer} = useServices();
   const navigation = useNavigation();
-  const uriQuery = useDownloadUriQuery(download);
+  const uriQuery = useStoredFileUriQuery(download.localPath);
   const shareMutation = useShareDownloadMutation(download);
   const removeMutation = useRemoveDownloadMutation(download.contentId);
   const [isUnreadable, setIsUnreadable] = useState(false);

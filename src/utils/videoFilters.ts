@@ -1,9 +1,9 @@
-import type {ContentItem, DisciplineId, Level} from '../../api/content';
-import type {Profile} from '../../api/profile';
-import {i18n} from '../../i18n/i18n';
-import {getConflictingConditions} from '../../utils/content';
-import {convertToMinutes} from '../../utils/format';
-import {normalizeSearchText} from '../../utils/text';
+import type {ContentItem, DisciplineId, Level} from '../api/content';
+import type {Profile} from '../api/profile';
+import {i18n} from '../i18n/i18n';
+import {getConflictingConditions} from './content';
+import {convertToMinutes} from './format';
+import {normalizeSearchText} from './text';
 
 /** Each band is named after its upper limit in minutes. The last also holds longer videos. */
 export const DURATION_BANDS = [10, 20, 30, 45] as const;

@@ -1,4 +1,4 @@
-import {createContentItem} from '../../../jest/factories';
+import {createContentItem} from '../../jest/factories';
 import {createSearchIndex, DEFAULT_FILTERS, filterVideos} from './videoFilters';
 
 function applyFilters(items, filters) {
