@@ -67,7 +67,7 @@ export function OpenFlagBanner({flag}: {flag: MemberFlag}) {
           value={note}
           onChangeText={setNote}
           error={isNoteValid ? null : t('resolve.noteTooLong', {...NOTE_LIMIT})}
-          style={{minHeight: 96}}
+          style={{minHeight: 96, maxHeight: 160}}
         />
       </ConfirmDialog>
     </NoticeBanner>

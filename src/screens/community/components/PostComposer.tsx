@@ -21,6 +21,8 @@ import {PhotoField} from './PhotoField';
 
 const TEXT_LIMIT = inputLimits.PostInput.text;
 const REMAINING_COUNT_THRESHOLD = 100;
+// A long post scrolls inside the field, so that the caret stays above the keyboard.
+const INPUT_STYLE = {minHeight: 150, maxHeight: 220};
 
 interface PostComposerProps {
   /** A refused post, which the new post replaces. */
@@ -96,7 +98,7 @@ export function PostComposer({failedEntry}: PostComposerProps) {
         value={text}
         error={getTextError()}
         onChangeText={setText}
-        style={{minHeight: 150}}
+        style={INPUT_STYLE}
       />
       {remainingCount >= 0 && remainingCount <= REMAINING_COUNT_THRESHOLD && (
         <Text variant="label" color="textSecondary" className="text-right">
