@@ -360,13 +360,18 @@ describe('the preview', () => {
   });
 });
 
-test('a second save waits for the first to finish', async () => {
-  await openForm(createEditorContent({status: 'draft'}));
-  apiMock.onPut(ITEM_PATH).reply(() => new Promise(() => {}));
+test('a second save is ignored while the first is pending', async () => {
+  const item = createEditorContent({status: 'draft'});
+  let sendResponse;
+  const response = new Promise(resolve => (sendResponse = resolve));
+  await openForm(item);
+  apiMock.onPut(ITEM_PATH).reply(() => response);
   await pressControl('Publish');
   await waitForSave();
 
   await pressControl('Save draft');
+  sendResponse([200, {...item, status: 'published'}]);
 
+  await expectText('Published. Members can see it now.');
   expect(apiMock.history.put).toHaveLength(1);
 });
