@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
-import {createMember, seededAccounts} from '../support/accounts';
+import {createMember, seededAccounts, signInToApi} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   openApp,
   openTab,
@@ -14,25 +15,25 @@ import type {ScreenScenarios} from './ScreenScenario';
 const EMPTY_PAGE = {items: [], nextCursor: null};
 const THREAD_MESSAGES_PATTERN = '**/api/threads/*/messages*';
 
-function waitForText(page: Page, text: string) {
-  return page.getByText(text).first().waitFor();
-}
-
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', {name}).first().click();
 }
 
-/** Opens the seeded conversation without marking it as read for the other tests. */
+/** Opens the seeded conversation as if it had been read. It stays unread for the other tests. */
 async function openChat(page: Page) {
   await page.route('**/api/threads/*/read', route => route.abort());
-  await openApp(page, seededAccounts.subscriber);
+  const member = await signInToApi(page, seededAccounts.subscriber);
+  const threadPath = `/threads/${member.threadId}`;
+  const thread = await member.callApi('GET', threadPath);
+  await stubResponse(page, threadPath, {...thread, unreadCount: 0});
+  await openApp(page, member);
   await openTab(page, 'Coach');
 }
 
 async function openFlaggedMember(page: Page) {
   await openApp(page, seededAccounts.coach);
   await pressButton(page, 'Alan Kerr');
-  await waitForText(page, 'Add a session');
+  await expectText(page, 'Add a session');
 }
 
 async function addSession(page: Page) {
@@ -44,29 +45,29 @@ async function addSession(page: Page) {
 export const coachingScenarios: ScreenScenarios = {
   async chat(page) {
     await openChat(page);
-    await waitForText(page, 'That helped');
+    await expectText(page, 'That helped');
   },
   async 'chat-empty'(page) {
     await openApp(page, await createMember(page));
     await openTab(page, 'Coach');
-    await waitForText(page, 'Ask us anything');
+    await expectText(page, 'Ask us anything');
   },
   async 'chat-loading'(page) {
     await page.route(THREAD_MESSAGES_PATTERN, () => {});
     await openChat(page);
-    await waitForText(page, 'Your coaches');
+    await expectText(page, 'Your coaches');
   },
   async 'chat-error'(page) {
     await page.route(THREAD_MESSAGES_PATTERN, route => route.abort());
     await openChat(page);
-    await waitForText(page, 'We couldn’t load the messages');
+    await expectText(page, 'We couldn’t load the messages');
   },
   async 'chat-offline'(page) {
     await openChat(page);
-    await waitForText(page, 'That helped');
+    await expectText(page, 'That helped');
     await setOffline(page, true);
     await writeMessage(page, 'Can I do it twice a day?');
-    await waitForText(page, 'Sending');
+    await expectText(page, 'Sending');
   },
   async 'chat-not-sent'(page) {
     await openChat(page);
@@ -74,55 +75,55 @@ export const coachingScenarios: ScreenScenarios = {
       route.fulfill({status: 422, json: {code: 'validation_failed'}}),
     );
     await writeMessage(page, 'Can I do it twice a day?');
-    await waitForText(page, 'Not sent');
+    await expectText(page, 'Not sent');
   },
   async inbox(page) {
     await openApp(page, seededAccounts.coach);
-    await waitForText(page, 'Joyce Mensah');
+    await expectText(page, 'Joyce Mensah');
   },
   async 'inbox-empty'(page) {
     await stubResponse(page, '/inbox/counts', {flagCount: 0, waitingCount: 0});
     await stubResponse(page, '/inbox/flags', EMPTY_PAGE);
     await stubResponse(page, '/inbox/threads', EMPTY_PAGE);
     await openApp(page, seededAccounts.coach);
-    await waitForText(page, 'Everyone has had a reply');
+    await expectText(page, 'Everyone has had a reply');
   },
   async 'inbox-loading'(page) {
     await stallRequests(page, '/inbox/flags');
     await openApp(page, seededAccounts.coach);
-    await waitForText(page, 'waiting for a reply');
+    await expectText(page, 'waiting for a reply');
   },
   async 'inbox-error'(page) {
     await failRequests(page, '/inbox/flags');
     await openApp(page, seededAccounts.coach);
-    await waitForText(page, 'We couldn’t load the inbox');
+    await expectText(page, 'We couldn’t load the inbox');
   },
   async thread(page) {
     await openApp(page, seededAccounts.coach);
     await pressButton(page, 'Joyce Mensah');
-    await waitForText(page, 'No reply needed');
+    await expectText(page, 'No reply needed');
   },
   async 'thread-flagged'(page) {
     await openFlaggedMember(page);
     await pressButton(page, 'Message');
-    await waitForText(page, 'A flag is open');
+    await expectText(page, 'A flag is open');
   },
   async members(page) {
     await openApp(page, seededAccounts.coach);
     await openTab(page, 'Members');
-    await waitForText(page, 'alan@example.com');
+    await expectText(page, 'alan@example.com');
   },
   async 'members-no-match'(page) {
     await openApp(page, seededAccounts.coach);
     await openTab(page, 'Members');
     await page.getByRole('textbox', {name: 'Find a member'}).fill('Zebedee');
-    await waitForText(page, 'No member matches');
+    await expectText(page, 'No member matches');
   },
   member: openFlaggedMember,
   async 'member-resolve-flag'(page) {
     await openFlaggedMember(page);
     await pressButton(page, 'Mark as followed up');
-    await waitForText(page, 'Resolve flag');
+    await expectText(page, 'Resolve flag');
   },
   async 'member-picker'(page) {
     await openFlaggedMember(page);
@@ -141,6 +142,6 @@ export const coachingScenarios: ScreenScenarios = {
         : route.continue(),
     );
     await pressButton(page, 'Save programme');
-    await waitForText(page, 'Check the week');
+    await expectText(page, 'Check the week');
   },
 };

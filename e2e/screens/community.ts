@@ -1,7 +1,8 @@
-import {expect, type Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createMember, seededAccounts, signInToApi} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   navigateTo,
   openApp,
@@ -24,12 +25,6 @@ import type {ScreenScenarios} from './ScreenScenario';
 const {subscriber, coach} = seededAccounts;
 const SAMPLE_TEXT = 'All the way round the reservoir';
 const DRAFT = 'Took the stairs at the station today, both flights!';
-
-async function expectText(page: Page, text: string) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-}
 
 /** Leaves out the posts of parallel tests, which are newer than the seeded ones. */
 async function stubSeededFeed(page: Page, account) {

@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {seededAccounts} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   navigateTo,
   openApp,
@@ -19,12 +20,6 @@ import {
 import type {ScreenScenarios} from './ScreenScenario';
 
 const {freeMember, subscriber} = seededAccounts;
-
-async function expectText(page: Page, text: string | RegExp) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
-}
 
 async function playPodcast(page: Page) {
   await openApp(page, freeMember);

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 /** Opens the preview, signed in as `account` if one is given. */
 export async function openApp(page: Page, account?: {email: string}) {
@@ -26,6 +26,13 @@ export async function navigateTo(
     args => window.previewControls.navigation.navigate(...args),
     [routeName, params],
   );
+}
+
+/** Ignores the hidden screens that stay mounted below the current one. */
+export async function expectText(page: Page, text: string | RegExp) {
+  await expect(
+    page.getByText(text).filter({visible: true}).first(),
+  ).toBeVisible();
 }
 
 export async function setOffline(page: Page, isOffline: boolean) {
