@@ -27,6 +27,8 @@ export default defineConfig(({command}) => ({
   build: {
     outDir: '../../build/preview',
     emptyOutDir: true,
+    // A phone has this picture in its bundle; an offline browser could not fetch it.
+    assetsInlineLimit: path => path.includes('offline'),
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {moduleTypes},

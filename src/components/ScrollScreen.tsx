@@ -1,15 +1,15 @@
-import type {ComponentRef, PropsWithChildren, ReactNode, Ref} from 'react';
+import {type PropsWithChildren, type ReactNode, useRef} from 'react';
 import {RefreshControl, ScrollView} from 'react-native';
 import {useContentContainerStyle} from '../hooks/useContentContainerStyle';
 import {Footer} from './Footer';
 import {Screen, type ScreenProps} from './Screen';
+import {type ScrollViewRef, ScrollViewRefContext} from './ScrollIntoView';
 
 interface ScrollScreenProps extends ScreenProps {
   /** Stays above the scrolling content. */
   header?: ReactNode;
   /** Buttons that stay below the scrolling content. */
   footer?: ReactNode;
-  scrollViewRef?: Ref<ComponentRef<typeof ScrollView>>;
   refreshing?: boolean;
   onRefresh?(): void;
 }
@@ -18,11 +18,11 @@ export function ScrollScreen({
   background,
   header,
   footer,
-  scrollViewRef,
   refreshing = false,
   onRefresh,
   children,
 }: PropsWithChildren<ScrollScreenProps>) {
+  const scrollViewRef: ScrollViewRef = useRef(null);
   const contentContainerStyle = useContentContainerStyle({
     hasFooter: Boolean(footer),
   });
@@ -38,7 +38,9 @@ export function ScrollScreen({
             <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
           )
         }>
-        {children}
+        <ScrollViewRefContext value={scrollViewRef}>
+          {children}
+        </ScrollViewRefContext>
       </ScrollView>
       {footer && <Footer>{footer}</Footer>}
     </Screen>

@@ -8,6 +8,8 @@ import {formatPlaybackTime} from '../utils/format';
 import type {PlaybackTimeline} from '../utils/PlaybackTimeline';
 import {Text} from './Text';
 
+const THUMB_SIZE = 28;
+
 interface SeekBarProps {
   timeline: PlaybackTimeline;
   durationSec: number;
@@ -22,8 +24,20 @@ export function SeekBar({timeline, durationSec, onSeek}: SeekBarProps) {
     null,
   );
   const shownSec = drag?.toSec ?? positionSec;
+  const maximumSec = Math.max(durationSec, 1);
+  const playedShare = Math.min(shownSec / maximumSec, 1);
   return (
     <View>
+      {/* The native track's height is fixed, so a thicker one is drawn behind it. */}
+      <View
+        aria-hidden
+        className="absolute inset-x-0 top-5 h-2 flex-row overflow-hidden rounded-full bg-border">
+        <View
+          className="bg-primary"
+          style={{flexBasis: THUMB_SIZE / 2, flexGrow: playedShare}}
+        />
+        <View style={{flexBasis: THUMB_SIZE / 2, flexGrow: 1 - playedShare}} />
+      </View>
       <Slider
         // The native slider ignores aria-label.
         accessibilityLabel={t('timeline.label')}
@@ -36,12 +50,12 @@ export function SeekBar({timeline, durationSec, onSeek}: SeekBarProps) {
         })}
         // A changing value would pull the thumb from under the finger.
         value={drag?.fromSec ?? positionSec}
-        maximumValue={Math.max(durationSec, 1)}
+        maximumValue={maximumSec}
         tapToSeek
-        thumbSize={28}
+        thumbSize={THUMB_SIZE}
         thumbTintColor={colors.textPrimary}
         minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.borderStrong}
+        maximumTrackTintColor={colors.border}
         onSlidingStart={() =>
           setDrag({fromSec: positionSec, toSec: positionSec})
         }

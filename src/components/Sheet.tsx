@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {scrimColor} from '../themes/colors';
+import {scrimColors} from '../themes/colors';
 import {ThemeScope} from '../themes/ThemeScope';
 import {useTheme} from '../themes/useTheme';
 import {Text} from './Text';
@@ -47,7 +47,10 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[StyleSheet.absoluteFill, {backgroundColor: scrimColor}]}
+          style={[
+            StyleSheet.absoluteFill,
+            {backgroundColor: scrimColors[isDark ? 'dark' : 'light']},
+          ]}
         />
         <KeyboardAvoidingView
           behavior="padding"
@@ -59,7 +62,7 @@ export function Sheet({
           }}>
           <View
             onAccessibilityEscape={onClose}
-            className="w-full max-w-[560px] shrink self-center rounded-t-sheet bg-surface"
+            className={`w-full max-w-[560px] shrink self-center rounded-t-sheet border-border bg-surface ${isDark ? 'border border-b-0' : ''}`}
             style={{paddingBottom: Math.max(insets.bottom, 16)}}>
             <ScrollView
               keyboardShouldPersistTaps="handled"

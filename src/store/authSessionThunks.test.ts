@@ -94,6 +94,12 @@ test('after a forced sign-out, the outbox is sent when the same user signs in', 
   await waitFor(() => expect(getMessageRequests()).toHaveLength(1));
 });
 
+test('a forced sign-out is explained', async () => {
+  await signOutByRejectedRefresh();
+
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+});
+
 test('signing out warns about unsent writes', async () => {
   apiMock.onPost(MESSAGES_URL).networkError();
   await renderWithQueuedMessage();

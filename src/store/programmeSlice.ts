@@ -61,13 +61,11 @@ export const programmeSlice = createSlice({
         ? progress.durationSec - progress.positionSec
         : null;
     },
-    selectIsWatched: ({watchProgress}, contentId: string) =>
-      watchProgress[contentId]?.isWatched ?? false,
   },
 });
 
 export const {watchProgressSaved, contentWatched, captionsToggled} =
   programmeSlice.actions;
 
-export const {selectWatchProgress, selectRemainingSeconds, selectIsWatched} =
+export const {selectWatchProgress, selectRemainingSeconds} =
   programmeSlice.selectors;

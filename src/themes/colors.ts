@@ -171,13 +171,7 @@ export type Colors = typeof palettes.blue.light;
 export type ColorName = keyof Colors;
 
 /** Fills of avatars and tool icons. `onHighlight` is legible on each of them. */
-export const accentFills = [
-  '#FFD9B8',
-  '#FFE9A8',
-  '#C9F0DF',
-  '#CDEBFF',
-  '#E9DEFF',
-];
+const accentFills = ['#FFD9B8', '#FFE9A8', '#C9F0DF', '#CDEBFF', '#E9DEFF'];
 
 /** The same `name` always gets the same fill. */
 export function getAccentFill(name: string): string {
@@ -188,7 +182,7 @@ export function getAccentFill(name: string): string {
   return accentFills[checksum % accentFills.length];
 }
 
-export const scrimColor = '#14213D80';
+export const scrimColors = {light: '#14213D80', dark: '#000000A6'};
 
 export const shadows = {
   card: '0 4px 14px #14213D12',

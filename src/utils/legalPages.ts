@@ -2,7 +2,7 @@ import {Linking} from 'react-native';
 import {resolveApiUrl} from '../api/urls';
 import {showErrorToast} from './toast';
 
-export type LegalPage = 'terms' | 'privacy' | 'account-deletion' | 'contact';
+type LegalPage = 'terms' | 'privacy' | 'contact';
 
 /** Opens one of the server's public pages in the phone's browser. */
 export function openLegalPage(page: LegalPage): void {

@@ -30,7 +30,7 @@ export function getAge(birthYear: number): number {
   return dayjs().year() - birthYear;
 }
 
-export function getBirthYear(age: string): number {
+function getBirthYear(age: string): number {
   return dayjs().year() - Number(age);
 }
 

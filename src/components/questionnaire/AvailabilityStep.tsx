@@ -37,7 +37,7 @@ export function AvailabilityStep({
                 onPress={() =>
                   onChange({availableDays: toggleValue(availableDays, weekday)})
                 }
-                className="min-h-14 px-0"
+                className="min-h-14"
               />
             </View>
           ))}

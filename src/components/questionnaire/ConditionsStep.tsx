@@ -5,6 +5,7 @@ import {CONTRAINDICATIONS} from '../../utils/content';
 import {type Condition, toggleCondition} from '../../utils/questionnaire';
 import {CheckboxRow} from '../CheckboxRow';
 import {NoticeBanner} from '../NoticeBanner';
+import {ScrollIntoView} from '../ScrollIntoView';
 import {HeartQuestion} from './HeartQuestion';
 import type {StepProps} from './StepProps';
 
@@ -34,7 +35,9 @@ export function ConditionsStep({answers, onChange}: StepProps) {
         ))}
       </View>
       {answers.conditions.includes('heart') && (
-        <HeartQuestion answers={answers} onChange={onChange} />
+        <ScrollIntoView isEnabled={!answers.medicalClearance}>
+          <HeartQuestion answers={answers} onChange={onChange} />
+        </ScrollIntoView>
       )}
       <NoticeBanner message={t('healthNotice')} />
     </>

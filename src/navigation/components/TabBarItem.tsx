@@ -55,7 +55,11 @@ export function TabBarItem({
       <View
         className={`h-[30px] w-[42px] items-center justify-center rounded-full ${isSelected ? 'bg-primary' : ''}`}>
         <Icon icon={icon} color={iconColor} size={22} />
-        <CountBadge count={count} className="absolute -right-2 -top-1.5" />
+        <CountBadge
+          isSmall
+          count={count}
+          className="absolute -right-1 -top-1"
+        />
       </View>
       <Text
         variant={layout === 'staffRow' ? 'caption' : 'tab'}

@@ -4,7 +4,6 @@ import {Button} from '../../components/Button';
 import {RequestError} from '../../components/RequestError';
 import {useResetCodeMutation} from '../../hooks/authQueries';
 import type {RootScreenProps} from '../../navigation/types';
-import {RESET_CODE_LENGTH} from '../../utils/accountRules';
 import {AuthLayout} from './components/AuthLayout';
 import {EmailField} from './components/EmailField';
 
@@ -25,9 +24,7 @@ export function ForgottenPasswordScreen({
   );
 
   return (
-    <AuthLayout
-      title={t('forgotten.title')}
-      subtitle={t('forgotten.subtitle', {length: RESET_CODE_LENGTH})}>
+    <AuthLayout title={t('forgotten.title')} subtitle={t('forgotten.subtitle')}>
       <EmailField
         control={control}
         name="email"

@@ -24,9 +24,9 @@ export function HomeScreen() {
       <ProgrammeCards />
       <RoutineCard />
       <FitnessCheckOffer />
-      <NotificationPrompt />
       <NewContentCarousel />
       <ToolsCard />
+      <NotificationPrompt />
     </ScrollScreen>
   );
 }

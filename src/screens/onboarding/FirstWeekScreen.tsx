@@ -13,21 +13,21 @@ import type {RootScreenProps} from '../../navigation/types';
 import {userUpdated} from '../../store/authSessionSlice';
 import {onboardingDraftCleared} from '../../store/onboardingDraftSlice';
 import {useAppDispatch, useAppSelector} from '../../store/store';
-import {formatList} from '../../utils/format';
+import {formatConditions} from '../../utils/contentDetails';
 import {getFirstName} from '../../utils/text';
 import {FirstWeekList} from './components/FirstWeekList';
 
 export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
-  const {t} = useTranslation(['onboarding', 'common']);
+  const {t} = useTranslation('onboarding');
   const dispatch = useAppDispatch();
   const {displayName} = useCurrentUser();
   const conditions = useAppSelector(state => state.onboardingDraft.conditions);
   const programmeQuery = useProgrammeQuery();
   const programme = programmeQuery.data;
   const sessions = programme?.sessions ?? [];
-  const conditionNames = conditions
-    .filter(condition => condition !== 'none')
-    .map(condition => t(`common:conditionsInSentence.${condition}`));
+  const conditionNames = formatConditions(
+    conditions.filter(condition => condition !== 'none'),
+  );
 
   function getTitle(): string {
     if (sessions.length > 0) {
@@ -58,7 +58,7 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
           />
         </>
       }>
-      <SceneImage scene="coach" height={140} />
+      {!programmeQuery.isError && <SceneImage scene="coach" height={140} />}
       <View className="gap-1.5">
         <ScreenTitle variant="title" className="text-center">
           {getTitle()}
@@ -66,13 +66,13 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
         {sessions.length > 0 && (
           <Text className="px-4 text-center">
             {t(
-              conditionNames.length > 0
+              conditionNames
                 ? 'firstWeek.summaryWithConditions'
                 : 'firstWeek.summary',
               {
                 count: sessions.length,
                 name: getFirstName(displayName),
-                conditions: formatList(conditionNames),
+                conditions: conditionNames,
               },
             )}
           </Text>

@@ -1,11 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
 import type {SessionLogInput} from '../../api/sessionLogs';
 import {Button} from '../../components/Button';
-import {Footer} from '../../components/Footer';
-import {Screen} from '../../components/Screen';
-import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
+import {ScrollIntoView} from '../../components/ScrollIntoView';
+import {ScrollScreen} from '../../components/ScrollScreen';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSubmitRatingDraft} from '../../hooks/useRatingDraft';
 import type {RootScreenProps} from '../../navigation/types';
@@ -19,9 +17,6 @@ import {PainNotice} from './components/PainNotice';
 import {PainScale} from './components/PainScale';
 import {RatingHeader} from './components/RatingHeader';
 import {WellDoneMessage} from './components/WellDoneMessage';
-
-/** How much of the pain scale stays in view when the screen scrolls to the questions below it. */
-const SCROLL_MARGIN = 140;
 
 type Rating = Pick<SessionLogInput, 'effort' | 'pain' | 'painArea'>;
 
@@ -39,8 +34,6 @@ export function SessionRatingScreen({
   const isOnline = useIsOnline();
   const dispatch = useAppDispatch();
   const submitDraft = useSubmitRatingDraft();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentContainerStyle = useContentContainerStyle({hasFooter: true});
   const [rating, setRating] = useState<Rating>({});
 
   const {effort, pain, painArea} = rating;
@@ -70,41 +63,9 @@ export function SessionRatingScreen({
   }, [hasAnswer, isOnline, navigation, raisesFlag, submitDraft, t]);
 
   return (
-    <Screen>
-      <ScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={contentContainerStyle}>
-        <RatingHeader log={log} onClose={navigation.popToTop} />
-        {!log.stoppedEarly && (
-          <EffortScale
-            effort={effort}
-            onChange={value => updateRating({effort: value})}
-          />
-        )}
-        <PainScale
-          title={t(log.stoppedEarly ? 'pain.stoppedTitle' : 'pain.title')}
-          pain={pain}
-          onChange={value => updateRating({pain: value})}
-        />
-        {asksForArea && (
-          <View
-            className="gap-3"
-            onLayout={({nativeEvent: {layout}}) =>
-              scrollViewRef.current?.scrollTo({y: layout.y - SCROLL_MARGIN})
-            }>
-            {raisesFlag && <PainNotice />}
-            <PainAreaPicker
-              painArea={painArea}
-              onChange={value => updateRating({painArea: value})}
-            />
-          </View>
-        )}
-        {!asksForArea && !log.stoppedEarly && (
-          <WellDoneMessage contentId={log.contentId} />
-        )}
-      </ScrollView>
-      <Footer>
-        {hasAnswer ? (
+    <ScrollScreen
+      footer={
+        hasAnswer ? (
           <Button
             label={t(raisesFlag ? 'saveAndTellCoach' : 'save')}
             onPress={navigation.popToTop}
@@ -115,8 +76,32 @@ export function SessionRatingScreen({
             label={t('skip')}
             onPress={navigation.popToTop}
           />
-        )}
-      </Footer>
-    </Screen>
+        )
+      }>
+      <RatingHeader log={log} onClose={navigation.popToTop} />
+      {!log.stoppedEarly && (
+        <EffortScale
+          effort={effort}
+          onChange={value => updateRating({effort: value})}
+        />
+      )}
+      <PainScale
+        title={t(log.stoppedEarly ? 'pain.stoppedTitle' : 'pain.title')}
+        pain={pain}
+        onChange={value => updateRating({pain: value})}
+      />
+      {asksForArea && (
+        <ScrollIntoView>
+          {raisesFlag && <PainNotice />}
+          <PainAreaPicker
+            painArea={painArea}
+            onChange={value => updateRating({painArea: value})}
+          />
+        </ScrollIntoView>
+      )}
+      {!asksForArea && !log.stoppedEarly && (
+        <WellDoneMessage contentId={log.contentId} />
+      )}
+    </ScrollScreen>
   );
 }

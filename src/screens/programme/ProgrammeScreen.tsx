@@ -19,7 +19,7 @@ export function ProgrammeScreen() {
   function openTools(): void {
     navigation.navigate('Tabs', {
       screen: 'Spaces',
-      params: {screen: 'Tools', initial: false},
+      params: {screen: 'Tools', initial: false, pop: true},
     });
   }
 

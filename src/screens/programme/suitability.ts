@@ -2,21 +2,11 @@ import type {ContentItem} from '../../api/content';
 import type {Profile} from '../../api/profile';
 import type {CareState} from '../../api/programme';
 import {i18n} from '../../i18n/i18n';
-import {
-  type Contraindication,
-  getConflictingConditions,
-  LEVELS,
-} from '../../utils/content';
-import {formatList} from '../../utils/format';
+import {getConflictingConditions, LEVELS} from '../../utils/content';
+import {formatConditions} from '../../utils/contentDetails';
 import {formatPainAreas} from '../../utils/programme';
 
 const {t} = i18n;
-
-function formatConditions(conditions: Contraindication[]): string {
-  return formatList(
-    conditions.map(condition => t(`conditionsInSentence.${condition}`)),
-  );
-}
 
 /** The ways in which `content` matches the member's answers, as sentences. */
 export function describeProfileFit(

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {focusManager} from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
@@ -23,10 +25,11 @@ export function HomeHeader() {
   const navigation = useNavigation();
   const {displayName} = useCurrentUser();
   const unreadCount = useUnreadCount();
+  const partOfDay = useSyncExternalStore(focusManager.subscribe, getPartOfDay);
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2">
       <View className="max-w-full pl-1">
-        <Text variant="label">{t(`greeting.${getPartOfDay()}`)}</Text>
+        <Text variant="label">{t(`greeting.${partOfDay}`)}</Text>
         <Text variant="title">{getFirstName(displayName)}</Text>
       </View>
       <View className="flex-row gap-2.5">

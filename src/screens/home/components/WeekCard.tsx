@@ -6,11 +6,11 @@ import {View} from 'react-native';
 import type {Programme} from '../../../api/programme';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
+import {Ring} from '../../../components/Ring';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../themes/useTheme';
 import {formatList} from '../../../utils/format';
 import {countDoneSessions, formatWeekName} from '../../../utils/programme';
-import {ProgressRing} from './ProgressRing';
 import {WeekCalendar} from './WeekCalendar';
 
 export function WeekCard({programme}: {programme: Programme}) {
@@ -36,7 +36,15 @@ export function WeekCard({programme}: {programme: Programme}) {
       onPress={() => navigation.navigate('Progress')}
       className="gap-3">
       <View className="flex-row items-center gap-3">
-        <ProgressRing doneCount={doneCount} totalCount={sessions.length} />
+        <Ring
+          progress={doneCount / Math.max(sessions.length, 1)}
+          diameter={isLargeText ? 76 : 62}
+          strokeWidth={8}>
+          <Text
+            aria-hidden
+            variant="button"
+            maxScale={1.2}>{`${doneCount}/${sessions.length}`}</Text>
+        </Ring>
         <View className="flex-1">
           <View className="flex-row items-center">
             <Text variant="subheading" className="flex-1">

@@ -1,20 +1,16 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Schemas} from '../../../api/types';
+import type {PlannedSession} from '../../../api/programme';
 import {Card} from '../../../components/Card';
 import {ContentImage} from '../../../components/ContentImage';
 import {Divider} from '../../../components/Divider';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../themes/useTheme';
-import {formatDuration, joinDetails} from '../../../utils/format';
+import {formatSessionDetails} from '../../../utils/programme';
 
-export function FirstWeekList({
-  sessions,
-}: {
-  sessions: Schemas['PlannedSession'][];
-}) {
-  const {t} = useTranslation(['onboarding', 'common']);
+export function FirstWeekList({sessions}: {sessions: PlannedSession[]}) {
+  const {t} = useTranslation('onboarding');
   const {isExtraLargeText} = useTheme();
   return (
     <Card padding="compact" className="gap-2.5">
@@ -34,11 +30,7 @@ export function FirstWeekList({
               </Text>
               <Text variant="bodyStrong">{content.title}</Text>
               <Text variant="label" color="textSecondary">
-                {joinDetails(
-                  formatDuration(content.durationSec ?? 0),
-                  content.disciplineId &&
-                    t(`common:disciplines.${content.disciplineId}`),
-                )}
+                {formatSessionDetails(content)}
               </Text>
             </View>
           </View>

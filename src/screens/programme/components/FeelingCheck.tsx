@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ChoiceButton} from '../../../components/ChoiceButton';
+import {ScrollViewRefContext} from '../../../components/ScrollIntoView';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../themes/useTheme';
 import {DetailSection} from './DetailSection';
@@ -12,17 +13,10 @@ import {
 
 const FEELINGS = ['good', 'tired', 'sore'] as const;
 
-interface FeelingCheckProps extends GentlerSuggestionProps {
-  /** Called when the reply to the member's choice appears or changes size. */
-  onReplyLayout(): void;
-}
-
-export function FeelingCheck({
-  onReplyLayout,
-  ...suggestionProps
-}: FeelingCheckProps) {
+export function FeelingCheck(suggestionProps: GentlerSuggestionProps) {
   const {t} = useTranslation('programme');
   const {isLargeText} = useTheme();
+  const scrollViewRef = useContext(ScrollViewRefContext);
   const [feeling, setFeeling] = useState<(typeof FEELINGS)[number]>();
   return (
     <DetailSection title={t('feeling.title')}>
@@ -44,7 +38,7 @@ export function FeelingCheck({
       {feeling && (
         <View
           aria-live="polite"
-          onLayout={onReplyLayout}
+          onLayout={() => scrollViewRef?.current?.scrollToEnd()}
           className="gap-2 rounded-field bg-primary-soft px-4 py-3">
           {feeling === 'good' ? (
             <Text>{t('feeling.good')}</Text>

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import {type ComponentRef, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import type {ContentItem} from '../../../api/content';
 import type {CareState, PlannedSession} from '../../../api/programme';
 import {ContentImage} from '../../../components/ContentImage';
@@ -29,12 +28,10 @@ interface SessionDetailProps {
 export function SessionDetail({content, session, care}: SessionDetailProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const editableSession = session?.status === 'done' ? undefined : session;
   return (
     <ScrollScreen
       background="surface"
-      scrollViewRef={scrollViewRef}
       footer={
         <SessionActions content={content} session={session} care={care} />
       }>
@@ -65,7 +62,6 @@ export function SessionDetail({content, session, care}: SessionDetailProps) {
       <FeelingCheck
         contentId={content.id}
         plannedSessionId={editableSession?.id}
-        onReplyLayout={() => scrollViewRef.current?.scrollToEnd()}
       />
       {editableSession && <SkipButton session={editableSession} />}
     </ScrollScreen>

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import type {PlannedSession, Programme} from '../../../api/programme';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
@@ -27,6 +27,13 @@ export function WeekSwitcher({
   onSelectWeek,
 }: WeekSwitcherProps) {
   const {t} = useTranslation('programme');
+
+  function moveByWeeks(weekCount: number): void {
+    const newWeekStart = addWeeks(weekStart, weekCount);
+    AccessibilityInfo.announceForAccessibility(formatWeekName(newWeekStart));
+    onSelectWeek(newWeekStart);
+  }
+
   return (
     <Card padding="compact" className="gap-2">
       <View className="flex-row items-center gap-2">
@@ -35,7 +42,7 @@ export function WeekSwitcher({
           icon={ChevronLeft}
           accessibilityLabel={t('week.previous')}
           isDisabled={weekStart <= bounds.earliestWeekStart}
-          onPress={() => onSelectWeek(addWeeks(weekStart, -1))}
+          onPress={() => moveByWeeks(-1)}
         />
         <View className="flex-1">
           <Text variant="subheading" role="heading" className="text-center">
@@ -50,7 +57,7 @@ export function WeekSwitcher({
           icon={ChevronRight}
           accessibilityLabel={t('week.next')}
           isDisabled={weekStart >= bounds.currentWeekStart}
-          onPress={() => onSelectWeek(addWeeks(weekStart, 1))}
+          onPress={() => moveByWeeks(1)}
         />
       </View>
       {sessions.length > 0 && (

@@ -1,18 +1,16 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Vibration, View} from 'react-native';
-import Svg, {Circle} from 'react-native-svg';
+import {Ring} from '../../../components/Ring';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useTheme} from '../../../themes/useTheme';
 import {useCountdown} from './useCountdown';
 
 /** Time to put the phone down and get into position. */
 const LEAD_IN_SEC = 5;
 const DIAMETER = 280;
 const STROKE_WIDTH = 18;
-const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 interface CheckTimerProps {
   durationSec: number;
@@ -28,59 +26,36 @@ export function CheckTimer({
   onFinish,
 }: CheckTimerProps) {
   const {t} = useTranslation('progress', {keyPrefix: 'check.timer'});
-  const {colors} = useTheme();
   const remainingSec = useCountdown(LEAD_IN_SEC + durationSec, () => {
     Vibration.vibrate();
     onFinish();
   });
   const isRunning = remainingSec <= durationSec;
   const title = isRunning ? instruction : t('getReady');
-  useAnnouncement(title);
+  useAnnouncement(isRunning ? instruction : null);
   useEffect(() => {
     if (isRunning) {
       Vibration.vibrate();
     }
   }, [isRunning]);
 
-  const circle = {
-    cx: DIAMETER / 2,
-    cy: DIAMETER / 2,
-    r: RADIUS,
-    strokeWidth: STROKE_WIDTH,
-  };
   return (
     <View className="grow items-center justify-center gap-6">
-      <Text variant="display" className="text-center">
+      <ScreenTitle variant="display" className="text-center">
         {title}
-      </Text>
-      <View
-        role="timer"
-        className="items-center justify-center"
-        style={{width: DIAMETER, height: DIAMETER}}>
-        <View aria-hidden className="absolute -rotate-90">
-          <Svg width={DIAMETER} height={DIAMETER}>
-            <Circle {...circle} fill={colors.surface} stroke={colors.border} />
-            {isRunning && (
-              <Circle
-                {...circle}
-                fill="none"
-                stroke={colors.primary}
-                strokeLinecap="round"
-                strokeDasharray={CIRCUMFERENCE}
-                strokeDashoffset={
-                  CIRCUMFERENCE * (1 - remainingSec / durationSec)
-                }
-              />
-            )}
-          </Svg>
-        </View>
+      </ScreenTitle>
+      <Ring
+        progress={isRunning ? remainingSec / durationSec : 0}
+        diameter={DIAMETER}
+        strokeWidth={STROKE_WIDTH}>
         <Text
+          role="timer"
           weight="semibold"
           color={isRunning ? 'primary' : 'textSecondary'}
           style={{fontSize: 128, lineHeight: 152}}>
           {isRunning ? remainingSec : remainingSec - durationSec}
         </Text>
-      </View>
+      </Ring>
     </View>
   );
 }

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {NoticeBanner} from '../../../components/NoticeBanner';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {STANCES} from '../stances';
 import {CheckPage} from './CheckPage';
 import {CheckTimer} from './CheckTimer';
@@ -25,7 +25,6 @@ export function StanceStep({stanceIndex, onAnswer}: StanceStepProps) {
   );
   const stance = STANCES[stanceIndex];
   const title = t('check.stance.title', {number: stanceIndex + 1});
-  useAnnouncement(phase === 'question' ? t('check.stance.question') : null);
 
   if (phase === 'instructions') {
     return (
@@ -79,9 +78,9 @@ export function StanceStep({stanceIndex, onAnswer}: StanceStepProps) {
     <CheckPage key={phase} title={title}>
       <Card className="gap-3">
         <StanceDiagram stance={stance} />
-        <Text role="heading" variant="subheading">
+        <ScreenTitle variant="subheading">
           {t('check.stance.question')}
-        </Text>
+        </ScreenTitle>
         <Text color="textSecondary">{t('check.stance.questionHint')}</Text>
         <Button label={t('check.stance.held')} onPress={() => onAnswer(true)} />
         <Button

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Image, View} from 'react-native';
+import {View} from 'react-native';
 import type {PastSession} from '../../../api/progress';
-import {disciplineArtwork, spaceArtwork} from '../../../assets/artwork';
 import {Badge} from '../../../components/Badge';
+import {ContentImage} from '../../../components/ContentImage';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../themes/useTheme';
 import {formatDay, formatDuration, joinDetails} from '../../../utils/format';
@@ -15,19 +15,10 @@ export function PastSessionRow({session}: {session: PastSession}) {
   return (
     <View accessible className="flex-row gap-3">
       {!isExtraLargeText && (
-        <View
-          aria-hidden
-          className="h-16 w-16 overflow-hidden rounded-thumbnail">
-          <Image
-            source={
-              disciplineId
-                ? disciplineArtwork[disciplineId]
-                : spaceArtwork.wellbeing
-            }
-            resizeMode="cover"
-            style={{width: '100%', height: '100%'}}
-          />
-        </View>
+        <ContentImage
+          item={{disciplineId, spaceId: null, posterUrl: null}}
+          className="h-16 w-16 rounded-thumbnail"
+        />
       )}
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong">{session.title}</Text>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Profile} from '../../../api/profile';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {useProgrammeQuery} from '../../../hooks/programmeQueries';
+import {countDoneSessions} from '../../../utils/programme';
 import type {Answers} from '../../../utils/questionnaire';
 
 interface AvailabilityDialogProps {
@@ -19,8 +20,7 @@ export function AvailabilityDialog({
 }: AvailabilityDialogProps) {
   const {t} = useTranslation('settings');
   const {data: programme} = useProgrammeQuery();
-  const doneCount =
-    programme?.sessions.filter(({status}) => status === 'done').length ?? 0;
+  const doneCount = countDoneSessions(programme?.sessions ?? []);
 
   function getTitle(): string {
     if (answers.availableDays.length !== profile.availableDays.length) {
