@@ -4,6 +4,9 @@ import os
 from dataclasses import dataclass
 from pathlib import Path
 
+# RFC 7518 requires an HS256 key of at least 256 bits.
+MIN_SECRET_KEY_LENGTH = 32
+
 
 class MissingSettingError(RuntimeError):
     def __init__(self, variable_name: str) -> None:
@@ -25,6 +28,10 @@ class Config:
     media_accel_location: str | None = None
     # Number of reverse proxies whose X-Forwarded-For header is trusted.
     proxy_count: int = 0
+
+    def __post_init__(self) -> None:
+        if len(self.secret_key) < MIN_SECRET_KEY_LENGTH:
+            raise ValueError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters")
 
 
 def get_required_variable(name: str) -> str:

@@ -4,7 +4,9 @@ import logging
 from collections.abc import Callable
 
 from flask import Response
+from sqlalchemy.exc import OperationalError
 
+from goodstead.errors import render_database_error
 from goodstead.extensions import db
 
 logger = logging.getLogger(__name__)
@@ -30,5 +32,9 @@ def commit_transaction() -> None:
 def commit_successful_request(response: Response) -> Response:
     """Commit before the response is sent. Teardown rolls back the transaction of an error."""
     if response.status_code < 400:
-        commit_transaction()
+        try:
+            commit_transaction()
+        except OperationalError as error:
+            # Flask's error handlers do not cover an after_request function.
+            return render_database_error(error)
     return response
