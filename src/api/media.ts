@@ -44,9 +44,7 @@ async function sendFile<Result>(
   {onProgress, signal}: UploadOptions,
 ): Promise<Result> {
   // The 401 for an expired token can be lost in the same way, or arrive after the whole file.
-  if (file.sizeBytes > MAX_FILE_BYTES.image) {
-    await getTokenManager().refreshTokens();
-  }
+  await getTokenManager().refreshTokens();
   const response = await apiClient.request({
     ...(await fileUploader.createRequestConfig(file)),
     ...target,

@@ -7,6 +7,7 @@ import {
   mockFirstPage,
   mockPostingStatus,
 } from '../../../jest/communityFactories';
+import {createAuthSession} from '../../../jest/factories';
 import {setConnected} from '../../../jest/network';
 import {navigateTo, renderApp, startApp} from '../../../jest/renderApp';
 
@@ -60,6 +61,7 @@ beforeEach(() => {
   mockFirstPage([]);
   mockPostingStatus();
   apiMock.onPost('/posts').reply(201, createPost({text: TEXT}));
+  apiMock.onPost('/auth/refresh').reply(200, createAuthSession());
   apiMock.onPost('/media').reply(201, {key: 'photo-key'});
 });
 
