@@ -63,6 +63,20 @@ describe('reminders', () => {
     ]);
   });
 
+  test('cancelAll also cancels reminders that are still being created', async () => {
+    const scheduler = new NotifeeNotificationScheduler();
+
+    await Promise.all([
+      scheduler.replaceReminders(SUNDAYS_AT_NINE, REMINDER),
+      scheduler.cancelAll(),
+    ]);
+
+    const {cancelAllNotifications, createTriggerNotification} = mockedNotifee;
+    expect(cancelAllNotifications.mock.invocationCallOrder[0]).toBeGreaterThan(
+      Math.max(...createTriggerNotification.mock.invocationCallOrder),
+    );
+  });
+
   test('no trigger repeats, since Android repeats by a fixed interval', async () => {
     await new NotifeeNotificationScheduler().replaceReminders(
       SUNDAYS_AT_NINE,

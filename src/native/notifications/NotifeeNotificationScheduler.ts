@@ -58,8 +58,36 @@ function buildNotification(
   };
 }
 
+// RepeatFrequency.WEEKLY adds 168 hours on Android, which shifts the local time at a
+// daylight saving change, so every occurrence is its own trigger.
+async function replaceTriggers(
+  schedule: WeeklySchedule,
+  content: NotificationContent,
+): Promise<void> {
+  await notifee.cancelTriggerNotifications();
+  await createChannel('reminders');
+  const times = listReminderTimes(
+    schedule,
+    new Date(Date.now() + MIN_LEAD_TIME_MS),
+  );
+  await Promise.all(
+    times.map((time, index) =>
+      notifee.createTriggerNotification(
+        buildNotification(`reminder-${index}`, 'reminders', content),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: time.getTime(),
+          // An inexact alarm fires in Doze mode and needs no exact-alarm permission.
+          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        },
+      ),
+    ),
+  );
+}
+
 export class NotifeeNotificationScheduler implements NotificationScheduler {
   private readonly tapDispatcher = new TapDispatcher();
+  private lastUpdate = Promise.resolve();
 
   /** Construct this while the entry module loads: Notifee needs its background handler by then. */
   constructor() {
@@ -87,31 +115,11 @@ export class NotifeeNotificationScheduler implements NotificationScheduler {
       : Linking.openSettings();
   }
 
-  // RepeatFrequency.WEEKLY adds 168 hours on Android, which shifts the local time at a
-  // daylight saving change, so every occurrence is its own trigger.
-  async replaceReminders(
+  replaceReminders(
     schedule: WeeklySchedule,
     content: NotificationContent,
   ): Promise<void> {
-    await notifee.cancelTriggerNotifications();
-    await createChannel('reminders');
-    const times = listReminderTimes(
-      schedule,
-      new Date(Date.now() + MIN_LEAD_TIME_MS),
-    );
-    await Promise.all(
-      times.map((time, index) =>
-        notifee.createTriggerNotification(
-          buildNotification(`reminder-${index}`, 'reminders', content),
-          {
-            type: TriggerType.TIMESTAMP,
-            timestamp: time.getTime(),
-            // An inexact alarm fires in Doze mode and needs no exact-alarm permission.
-            alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
-          },
-        ),
-      ),
-    );
+    return this.enqueueUpdate(() => replaceTriggers(schedule, content));
   }
 
   async showNotification(content: NotificationContent): Promise<void> {
@@ -126,12 +134,18 @@ export class NotifeeNotificationScheduler implements NotificationScheduler {
   }
 
   async cancelAll(): Promise<void> {
-    await notifee.cancelAllNotifications();
+    await this.enqueueUpdate(() => notifee.cancelAllNotifications());
     await notifee.setBadgeCount(0);
   }
 
   setTapListener(listener: TapListener): () => void {
     return this.tapDispatcher.setListener(listener);
+  }
+
+  /** Runs updates in order, so that one which is still creating triggers cannot undo a later one. */
+  private enqueueUpdate(update: () => Promise<void>): Promise<void> {
+    this.lastUpdate = this.lastUpdate.then(update, update);
+    return this.lastUpdate;
   }
 
   private handleEvent({type, detail}: Event): void {

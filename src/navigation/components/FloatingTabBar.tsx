@@ -4,7 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type DimensionValue, Platform, View} from 'react-native';
+import {
+  type DimensionValue,
+  Platform,
+  View,
+  type ViewProps,
+} from 'react-native';
 import type {IconComponent} from '../../components/Icon';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {shadows} from '../../themes/colors';
@@ -18,6 +23,10 @@ type TabName = keyof TabParamList;
 const MEMBER_TAB_COUNT = 6;
 // The middle column holds the two longest member labels.
 const MEMBER_COLUMN_WIDTHS: DimensionValue[] = ['30%', '40.5%', '29.4%'];
+
+// iOS has no trait for the tab or tablist roles. VoiceOver announces a tab bar's children as tabs.
+const TAB_LIST_ROLE: ViewProps =
+  Platform.OS === 'ios' ? {accessibilityRole: 'tabbar'} : {role: 'tablist'};
 
 interface FloatingTabBarProps extends BottomTabBarProps {
   icons: Partial<Record<TabName, IconComponent>>;
@@ -94,7 +103,7 @@ export function FloatingTabBar({
       <TabBarFade />
       {accessory}
       <View
-        role="tablist"
+        {...TAB_LIST_ROLE}
         className={`flex-row border border-border bg-surface ${isLargeText ? 'flex-wrap rounded-[30px] p-1.5' : 'rounded-full px-1'}`}
         style={{boxShadow: shadows.floating}}>
         {tabs}
