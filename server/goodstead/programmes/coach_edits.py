@@ -22,7 +22,7 @@ class Swap(TypedDict):
 
 
 def list_safe_videos(member_id: uuid.UUID) -> list[Video]:
-    member = generation.load_stored_week(member_id).member
+    member = generation.load_member(queries.load_profile_with_programme(member_id))
     return [video for video in queries.load_catalogue() if is_available(video, member)]
 
 

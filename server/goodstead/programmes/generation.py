@@ -57,11 +57,10 @@ class CurrentWeek:
         return level
 
 
-def load_stored_week(user_id: uuid.UUID) -> CurrentWeek:
-    now = get_current_time()
-    record = queries.load_profile_with_programme(user_id)
-    member = Member(
-        age=now.year - record.birth_year,
+def load_member(record: Any) -> Member:
+    """`record` is the result of `queries.load_profile_with_programme`."""
+    return Member(
+        age=get_current_time().year - record.birth_year,
         level=record.level,
         conditions=record.conditions,
         goals=record.goals,
@@ -69,12 +68,20 @@ def load_stored_week(user_id: uuid.UUID) -> CurrentWeek:
         session_minutes=record.session_minutes,
         medical_clearance=record.medical_clearance,
         is_subscriber=record.is_subscriber,
-        flags=queries.load_flags(user_id) if record.has_flags else (),
+        flags=queries.load_flags(record.user_id) if record.has_flags else (),
     )
+
+
+def get_current_week_start(record: Any) -> date:
     # Travelling west can move the local date back to Sunday; the week stays.
-    week_start = max(get_week_start(now, record.time_zone), record.week_start or date.min)
+    return max(get_week_start(get_current_time(), record.time_zone), record.week_start or date.min)
+
+
+def load_stored_week(user_id: uuid.UUID) -> CurrentWeek:
+    record = queries.load_profile_with_programme(user_id)
+    week_start = get_current_week_start(record)
     rows = queries.load_plan_rows(record.programme_id) if record.week_start == week_start else []
-    return CurrentWeek(record, member, week_start, rows)
+    return CurrentWeek(record, load_member(record), week_start, rows)
 
 
 def describe_inputs(week: CurrentWeek) -> dict[str, Any]:

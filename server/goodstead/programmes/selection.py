@@ -4,6 +4,7 @@ Each row takes a group, then a discipline in that group, then a video in that di
 prefers what was planned least recently, so that the programme rotates.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -72,7 +73,10 @@ def fill_slots(
     last_week_discipline: DisciplineId | None,
 ) -> list[PlanRow]:
     """Put a pick in each empty slot, and then after the last, until there are `row_count` rows."""
-    candidates = [video for video in context.catalogue if is_selectable(video, context.member)]
+    candidates: dict[DisciplineId | None, list[Video]] = defaultdict(list)
+    for video in context.catalogue:
+        if is_selectable(video, context.member):
+            candidates[video.discipline_id].append(video)
     rows = [row for row in slots if row]
     index = 0
     for slot in [*slots, *[None] * row_count]:
@@ -80,26 +84,27 @@ def fill_slots(
             index += 1
         elif len(rows) < row_count:
             neighbours = get_neighbour_disciplines(rows[:index], rows[index:], last_week_discipline)
-            if videos := [video for video in candidates if video.discipline_id not in neighbours]:
+            if videos := {key: candidates[key] for key in candidates.keys() - neighbours}:
                 rows.insert(index, choose_row(context, rows, videos))
                 index += 1
     return rows
 
 
-def choose_row(context: SelectionContext, rows: list[PlanRow], videos: list[Video]) -> PlanRow:
+def choose_row(
+    context: SelectionContext,
+    rows: list[PlanRow],
+    videos_by_discipline: dict[DisciplineId | None, list[Video]],
+) -> PlanRow:
     picks = [
         *context.history,
         *(PastPick(context.week_start, row.video.id, row.video.discipline_id) for row in rows),
     ]
-    available_ids = {video.discipline_id for video in videos}
     discipline_id = choose_discipline(
         context,
         picks,
-        [discipline_id for discipline_id in DisciplineId if discipline_id in available_ids],
+        [discipline_id for discipline_id in DisciplineId if discipline_id in videos_by_discipline],
     )
-    video = choose_video(
-        context, picks, [video for video in videos if video.discipline_id is discipline_id]
-    )
+    video = choose_video(context, picks, videos_by_discipline[discipline_id])
     return PlanRow(video, get_reasons(video, context.member, context.favoured_groups))
 
 

@@ -11,8 +11,9 @@ from sqlalchemy import bindparam, select
 
 from goodstead.content.models import ContentItem, DisciplineId
 from goodstead.pagination import Cursor, Page, PagedStatement
-from goodstead.programmes.generation import load_stored_week
+from goodstead.programmes.generation import get_current_week_start, load_member
 from goodstead.programmes.models import SessionLog
+from goodstead.programmes.queries import load_profile_with_programme
 from goodstead.programmes.weeks import WEEK, get_local_date, get_local_midnight, get_week_start
 from goodstead.progress.fitness_checks import FitnessCheck, get_fitness_check
 from goodstead.statements import execute_statement
@@ -71,15 +72,17 @@ def list_past_sessions(user_id: uuid.UUID, cursor: Cursor | None, limit: int) ->
 
 
 def get_progress(user_id: uuid.UUID) -> Progress:
-    week = load_stored_week(user_id)
-    time_zone = week.record.time_zone
-    logs_by_week = load_logs_by_week(user_id, week.week_start, time_zone)
-    current_logs = logs_by_week[week.week_start]
+    record = load_profile_with_programme(user_id)
+    member, time_zone = load_member(record), record.time_zone
+    current_week_start = get_current_week_start(record)
+    logs_by_week = load_logs_by_week(user_id, current_week_start, time_zone)
+    current_logs = logs_by_week[current_week_start]
     # The charts start at the first week with a session, so a new member sees no empty weeks.
     first_week_start = min(
-        (week_start for week_start, logs in logs_by_week.items() if logs), default=week.week_start
+        (week_start for week_start, logs in logs_by_week.items() if logs),
+        default=current_week_start,
     )
-    is_balance_recommended = week.member.age >= BALANCE_RECOMMENDATION_MIN_AGE
+    is_balance_recommended = member.age >= BALANCE_RECOMMENDATION_MIN_AGE
     return Progress(
         weeks=[
             summarise_week(week_start, logs)
@@ -94,7 +97,7 @@ def get_progress(user_id: uuid.UUID) -> Progress:
             RECOMMENDED_BALANCE_DAYS if is_balance_recommended else None,
         ),
         recent_sessions=list_past_sessions(user_id, None, RECENT_SESSION_COUNT).items,
-        fitness_check=get_fitness_check(user_id, week.member, time_zone),
+        fitness_check=get_fitness_check(user_id, member, time_zone),
     )
 
 
