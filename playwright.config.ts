@@ -17,6 +17,7 @@ export default defineConfig({
   testDir: 'e2e',
   metadata: {databaseName: env.DATABASE_NAME},
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -21,6 +21,9 @@ jest.mock('socket.io-client', () => {
 
 configure({asyncUtilTimeout: 15_000});
 
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 6;
+
 let consoleErrors;
 
 beforeEach(async () => {
