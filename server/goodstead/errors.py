@@ -36,6 +36,13 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", f"{entity_name} {entity_id} does not exist")
 
 
+class IdConflictError(ApiError):
+    """An id that the app generated already identifies someone else's record."""
+
+    def __init__(self, entity_name: str, entity_id: object) -> None:
+        super().__init__(409, "id_conflict", f"id {entity_id} belongs to another {entity_name}")
+
+
 class InvalidFieldError(ApiError):
     """A 422 for a rule that a schema cannot check. `field_name` is the camelCase JSON key."""
 

@@ -12,7 +12,7 @@ from goodstead.accounts.authentication import Principal
 from goodstead.accounts.models import Role, User
 from goodstead.clock import get_current_time
 from goodstead.coaching.models import Message, Thread
-from goodstead.errors import ApiError, NotFoundError
+from goodstead.errors import IdConflictError, NotFoundError
 from goodstead.extensions import db
 from goodstead.pagination import Cursor, Page, PagedStatement
 from goodstead.programmes.models import PainFlag
@@ -142,7 +142,7 @@ def send_message(
         notify_inbox()
     message = execute_statement(SELECT_MESSAGE, {"message_id": message_id}).one()
     if (message.thread_id, message.sender_id) != (thread_id, principal.user_id):
-        raise ApiError(409, "id_taken", f"id {message_id} belongs to another message")
+        raise IdConflictError("message", message_id)
     return message
 
 

@@ -8,7 +8,7 @@ from sqlalchemy import select, update
 from goodstead.accounts.models import Role
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem
-from goodstead.errors import ApiError, NotFoundError
+from goodstead.errors import IdConflictError, NotFoundError
 from goodstead.extensions import db
 from goodstead.programmes import queries
 from goodstead.programmes.models import FollowUpAnswer, PainFlag, PainFlagKind, SessionLog
@@ -45,7 +45,7 @@ def report_unwell(
     queries.lock_profile(user_id)
     flag = db.session.get(PainFlag, flag_id)
     if flag and flag.user_id != user_id:
-        raise ApiError(409, "id_conflict", f"id {flag_id} belongs to another member's report")
+        raise IdConflictError("report", flag_id)
     if flag is None:
         flag = PainFlag(
             id=flag_id,

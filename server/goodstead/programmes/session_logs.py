@@ -8,7 +8,7 @@ from sqlalchemy import and_, bindparam, insert, or_, select, update
 
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem, ContentKind
-from goodstead.errors import ApiError, NotFoundError
+from goodstead.errors import IdConflictError, NotFoundError
 from goodstead.extensions import db
 from goodstead.programmes import pain_flags, queries
 from goodstead.programmes.models import (
@@ -86,7 +86,7 @@ def record_session(user_id: uuid.UUID, report: SessionReport) -> SessionLog:
     time_zone = queries.lock_profile(user_id)
     stored_log = execute_statement(SELECT_LOG, {"log_id": report.id}).first()
     if stored_log and stored_log.user_id != user_id:
-        raise ApiError(409, "id_conflict", f"id {report.id} belongs to another member's log")
+        raise IdConflictError("session log", report.id)
     was_completed = stored_log is not None and not stored_log.stopped_early
     log = SessionLog(**stored_log._mapping) if stored_log else build_log(user_id, report)
 

@@ -11,7 +11,7 @@ from sqlalchemy import bindparam, select
 
 from goodstead.accounts.models import Profile
 from goodstead.clock import get_current_time
-from goodstead.errors import ApiError
+from goodstead.errors import IdConflictError
 from goodstead.extensions import db
 from goodstead.programmes.groups import Group
 from goodstead.programmes.queries import lock_profile
@@ -81,7 +81,7 @@ def record_result(
     lock_profile(user_id)
     if result := db.session.get(FitnessTestResult, id):
         if result.user_id != user_id:
-            raise ApiError(409, "id_conflict", f"id {id} belongs to another member's result")
+            raise IdConflictError("result", id)
         return result
     # A phone's clock can be ahead.
     measured_at = min(measured_at, get_current_time())

@@ -81,7 +81,7 @@ def test_id_of_another_members_message_does_not_reveal_it(member_client, thread_
         f"{thread_path}/messages", json={"id": message["id"], "text": "Hi"}
     )
 
-    assert (response.status_code, response.json["code"]) == (409, "id_taken")
+    assert (response.status_code, response.json["code"]) == (409, "id_conflict")
 
 
 def test_messages_keep_arrival_order_when_clock_goes_back(
