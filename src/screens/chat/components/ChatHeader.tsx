@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
-import {ScreenHeader} from '../../../components/ScreenHeader';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
 import {useThreadQuery} from '../../../hooks/chatQueries';
 import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
@@ -13,29 +13,26 @@ export function ChatHeader({threadId}: {threadId: string}) {
   const {isLargeText} = useTheme();
   const isKeyboardVisible = useIsKeyboardVisible();
   const coachNames = useThreadQuery(threadId).data?.coachNames ?? [];
+  const isCompact = isLargeText || isKeyboardVisible;
 
-  if (isLargeText || isKeyboardVisible) {
-    return (
-      <Text variant="heading" maxScale={1.4} className="px-5 py-2">
-        {t('title')}
-      </Text>
-    );
-  }
+  // The title stays mounted in both layouts, because mounting takes the screen reader's focus.
   return (
-    <View className="px-4 py-1">
-      <ScreenHeader
-        title={t('title')}
-        subtitle={t('subtitle')}
-        action={
-          <View className="flex-row pl-2">
-            {coachNames.map((name, index) => (
-              <View key={index} className="-ml-2">
-                <Avatar name={name} size={48} hasRing />
-              </View>
-            ))}
-          </View>
-        }
-      />
+    <View className="flex-row items-center gap-4 py-2 pl-5 pr-4">
+      <View className="flex-1">
+        <ScreenTitle variant={isCompact ? 'heading' : 'title'} maxScale={1.4}>
+          {t('title')}
+        </ScreenTitle>
+        {!isCompact && <Text variant="label">{t('subtitle')}</Text>}
+      </View>
+      {!isCompact && (
+        <View className="flex-row">
+          {coachNames.map((name, index) => (
+            <View key={index} className="-ml-2">
+              <Avatar name={name} size={48} hasRing />
+            </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
