@@ -18,6 +18,7 @@ import {
   createUser,
 } from '../../../jest/factories';
 import {setConnected} from '../../../jest/network';
+import {createProgramme} from '../../../jest/programmeFactories';
 import {navigateTo, renderApp} from '../../../jest/renderApp';
 import {createTestServices} from '../../../jest/services';
 import {navigationRef} from '../../navigation/navigators';
@@ -43,6 +44,7 @@ beforeEach(() => {
   purchases = services.purchases;
   apiMock.onGet('/content').reply(200, {items: [video, kneeVideo, article]});
   apiMock.onGet('/profile').reply(200, createProfile({conditions: ['knee']}));
+  apiMock.onGet('/programme').reply(200, createProgramme());
 });
 
 async function openPaywall(item = video) {
@@ -155,6 +157,15 @@ describe('a purchase', () => {
       await expectRoute(routeName, item);
     },
   );
+
+  test('does not start the video while the member’s care state is unknown', async () => {
+    apiMock.onGet('/programme').networkError();
+    await openPaywall();
+
+    await pressButton(SUBSCRIBE);
+
+    await expectRoute('SessionDetail', video);
+  });
 
   test('refreshes the programme', async () => {
     const countRequests = () =>

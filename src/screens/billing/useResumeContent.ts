@@ -9,13 +9,15 @@ import {getConflictingConditions} from '../../utils/content';
 export function useResumeContent(item: ContentItem | undefined): () => void {
   const navigation = useNavigation();
   const {openUnlockedContent} = useOpenContent();
-  const conditions = useProfileQuery().data?.conditions ?? [];
+  const conditions = useProfileQuery().data?.conditions;
   const care = useProgrammeQuery().data?.care;
 
-  /** A purchase must not skip the health warnings that SessionDetail shows. */
+  /** A purchase must not skip SessionDetail's health warnings, even before their data has loaded. */
   function needsWarning(video: ContentItem): boolean {
     return (
-      Boolean(care?.doctorFirstReason) ||
+      !conditions ||
+      !care ||
+      care.doctorFirstReason !== null ||
       getConflictingConditions(video, conditions).length > 0
     );
   }
