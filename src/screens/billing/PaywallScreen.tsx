@@ -2,8 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
+import {ScreenTitle} from '../../components/ScreenTitle';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
 import {useEntitlementCheck} from '../../hooks/billingQueries';
@@ -47,20 +49,22 @@ export function PaywallScreen({route}: RootScreenProps<'Paywall'>) {
     const isPaid = checkout.payment.data?.outcome === 'purchased';
     return (
       <ScrollScreen header={<NavigationHeader dismissal="close" />}>
-        <EmptyState
-          scene="offline"
-          title={t('common:offline.title')}
-          message={t(
-            isPaid ? 'paywall.offlineAfterPayment' : 'paywall.offline',
-          )}
-        />
+        <Card>
+          <EmptyState
+            scene="offline"
+            title={t('common:offline.title')}
+            message={t(
+              isPaid ? 'paywall.offlineAfterPayment' : 'paywall.offline',
+            )}
+          />
+        </Card>
       </ScrollScreen>
     );
   }
   return (
     <PaywallLayout>
       <View className="gap-1 px-1">
-        <Text variant="title">{t('premium')}</Text>
+        <ScreenTitle variant="title">{t('premium')}</ScreenTitle>
         {item && (
           <Text variant="label" color="textSecondary">
             {t('paywall.unlocks', {title: item.title})}

@@ -1,6 +1,6 @@
 import type {Plan} from '../../native/purchases/Purchases';
 
-export function getMonthlyPrice({price, period}: Plan): number {
+function getMonthlyPrice({price, period}: Plan): number {
   return period === 'year' ? price / 12 : price;
 }
 

@@ -2,24 +2,35 @@ import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {Image, type ImageStyle, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {sceneArtwork} from '../../../assets/artwork';
 import {IconButton} from '../../../components/IconButton';
-import {SceneImage} from '../../../components/SceneImage';
 import {Screen} from '../../../components/Screen';
-import {useTheme} from '../../../themes/useTheme';
+
+// Absolute, so that the artwork takes the height that the sheet leaves and adds none.
+const artworkStyle: ImageStyle = {
+  position: 'absolute',
+  width: '100%',
+  height: '90%',
+  maxHeight: 210,
+};
 
 /** The artwork on the gradient, above a sheet that holds `children`. */
 export function PaywallLayout({children}: PropsWithChildren) {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
   const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
   return (
     <Screen background="gradient">
       <ScrollView bounces={false} contentContainerStyle={{flexGrow: 1}}>
-        <View className="grow justify-center pb-2">
-          <SceneImage scene="premium" height={isLargeText ? 100 : 150} />
+        <View className="min-h-[120px] grow justify-center">
+          <Image
+            aria-hidden
+            source={sceneArtwork.premium}
+            resizeMode="contain"
+            style={artworkStyle}
+          />
           <View className="absolute right-4 top-1">
             <IconButton
               icon={X}
