@@ -3,6 +3,7 @@ from datetime import date, datetime
 from typing import Any
 
 from goodstead.accounts.authentication import get_principal, require_role
+from goodstead.accounts.member_access import hide_deleted_member
 from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
 from goodstead.content.models import Level
@@ -121,6 +122,7 @@ def resolve_pain_flag(flag_id: uuid.UUID, note: str | None = None) -> PainFlag:
 
 @blueprint.get("/members/<uuid:member_id>/programme")
 @require_role(Role.COACH)
+@hide_deleted_member
 @blueprint.response(200, schemas.ProgrammeSchema)
 def get_member_programme(member_id: uuid.UUID) -> ProgrammeView:
     return service.get_programme(member_id)
@@ -128,6 +130,7 @@ def get_member_programme(member_id: uuid.UUID) -> ProgrammeView:
 
 @blueprint.patch("/members/<uuid:member_id>/programme")
 @require_role(Role.COACH)
+@hide_deleted_member
 @blueprint.arguments(schemas.ProgrammeEditSchema)
 @blueprint.response(200, schemas.ProgrammeSchema)
 def edit_member_programme(member_id: uuid.UUID, **edits: Any) -> ProgrammeView:
@@ -136,6 +139,7 @@ def edit_member_programme(member_id: uuid.UUID, **edits: Any) -> ProgrammeView:
 
 @blueprint.get("/members/<uuid:member_id>/safe-videos")
 @require_role(Role.COACH)
+@hide_deleted_member
 @blueprint.response(200, CatalogueSchema)
 def list_safe_videos(member_id: uuid.UUID) -> dict[str, Any]:
     return {"items": coach_edits.list_safe_videos(member_id)}

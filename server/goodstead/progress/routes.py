@@ -2,6 +2,7 @@ import uuid
 from typing import Any
 
 from goodstead.accounts.authentication import get_principal, require_role
+from goodstead.accounts.member_access import hide_deleted_member
 from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
 from goodstead.pagination import Cursor, Page, PageQuerySchema
@@ -37,6 +38,7 @@ def record_fitness_test_result(**fields: Any) -> FitnessTestResult:
 
 @blueprint.get("/members/<uuid:member_id>/progress")
 @require_role(Role.COACH)
+@hide_deleted_member
 @blueprint.response(200, schemas.ProgressSchema)
 def get_member_progress(member_id: uuid.UUID) -> Progress:
     return service.get_progress(member_id)
@@ -44,6 +46,7 @@ def get_member_progress(member_id: uuid.UUID) -> Progress:
 
 @blueprint.get("/members/<uuid:member_id>/session-logs")
 @require_role(Role.COACH)
+@hide_deleted_member
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, schemas.PastSessionPageSchema)
 def list_member_past_sessions(member_id: uuid.UUID, cursor: Cursor | None, limit: int) -> Page[Any]:
