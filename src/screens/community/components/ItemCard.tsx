@@ -30,16 +30,20 @@ export function ItemCard({
   const authorName = useAuthorName(item.author);
   const action = selectItemAction(useCurrentUser(), item.author);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  // On the button, the negative margin would reduce its percentage max-width in Yoga.
   const actionButton = (
-    <Button
-      isSmall
-      variant="quiet"
-      icon={action.icon}
-      label={t(`${action.name}.action`)}
-      accessibilityLabel={t(`${action.name}.label.${kind}`, {name: authorName})}
-      onPress={() => setIsDialogOpen(true)}
-      className="-mr-3"
-    />
+    <View className="-mr-3">
+      <Button
+        isSmall
+        variant="quiet"
+        icon={action.icon}
+        label={t(`${action.name}.action`)}
+        accessibilityLabel={t(`${action.name}.label.${kind}`, {
+          name: authorName,
+        })}
+        onPress={() => setIsDialogOpen(true)}
+      />
+    </View>
   );
   return (
     <Card className="gap-2.5">
