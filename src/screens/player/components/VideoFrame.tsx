@@ -24,7 +24,9 @@ export function VideoFrame({
   const hasPicture = status === 'ready' || status === 'buffering';
   return (
     <View
-      className={isFullScreen ? 'absolute inset-0' : 'max-h-[40%] w-full'}
+      className={
+        isFullScreen ? 'absolute inset-0' : 'max-h-[40%] w-full self-center'
+      }
       style={!isFullScreen && {aspectRatio: 16 / 9}}>
       {videoProps && (
         <Video
