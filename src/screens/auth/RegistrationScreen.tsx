@@ -1,6 +1,7 @@
+import {useRef} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {type TextInput, View} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {Button} from '../../components/Button';
@@ -21,7 +22,9 @@ export function RegistrationScreen({
 }: RootScreenProps<'Registration'>) {
   const {t} = useTranslation('auth');
   const registration = useRegistrationMutation();
-  const {control, getValues, handleSubmit, setError, setFocus} = useForm<
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
+  const {control, getValues, handleSubmit, setError} = useForm<
     Schemas['Registration']
   >({
     defaultValues: {displayName: '', email: '', password: ''},
@@ -61,18 +64,20 @@ export function RegistrationScreen({
         control={control}
         name="displayName"
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('email')}
+        onSubmitEditing={() => emailRef.current?.focus()}
       />
       <EmailField
         control={control}
         name="email"
+        inputRef={emailRef}
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
         isNew
         control={control}
         name="password"
+        inputRef={passwordRef}
         label={t('fields.password')}
         returnKeyType="done"
       />

@@ -1,5 +1,7 @@
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
@@ -25,7 +27,8 @@ export function ResetPasswordScreen({route}: RootScreenProps<'ResetPassword'>) {
   const {t} = useTranslation('auth');
   const passwordReset = usePasswordResetMutation();
   const codeRequest = useResetCodeMutation();
-  const {control, getValues, handleSubmit, setError, setFocus} = useForm({
+  const passwordRef = useRef<TextInput>(null);
+  const {control, getValues, handleSubmit, setError} = useForm({
     defaultValues: {code: '', password: ''},
   });
 
@@ -75,12 +78,13 @@ export function ResetPasswordScreen({route}: RootScreenProps<'ResetPassword'>) {
         inputMode="numeric"
         autoComplete="one-time-code"
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
         isNew
         control={control}
         name="password"
+        inputRef={passwordRef}
         label={t('fields.newPassword')}
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}

@@ -1,5 +1,7 @@
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
 import {Button} from '../../components/Button';
 import {PasswordField} from '../../components/PasswordField';
@@ -15,7 +17,8 @@ export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>) {
   const {t} = useTranslation('auth');
   const hasUnsentWrites = useAppSelector(state => state.outbox.length > 0);
   const signIn = useSignInMutation();
-  const {control, getValues, handleSubmit, setFocus} = useForm({
+  const passwordRef = useRef<TextInput>(null);
+  const {control, getValues, handleSubmit} = useForm({
     defaultValues: {email: route.params?.email ?? '', password: ''},
   });
   const submitForm = handleSubmit(credentials => signIn.mutate(credentials));
@@ -40,11 +43,12 @@ export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>) {
         control={control}
         name="email"
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('password')}
+        onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
         control={control}
         name="password"
+        inputRef={passwordRef}
         label={t('fields.password')}
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}

@@ -1,5 +1,7 @@
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
 import {Card} from '../../components/Card';
 import {NoticeBanner} from '../../components/NoticeBanner';
@@ -12,7 +14,8 @@ import {SettingsForm} from './components/SettingsForm';
 export function ChangePasswordScreen() {
   const {t} = useTranslation(['settings', 'auth']);
   const passwordChange = usePasswordChangeMutation();
-  const {control, formState, handleSubmit, setError, setFocus} = useForm({
+  const newPasswordRef = useRef<TextInput>(null);
+  const {control, formState, handleSubmit, setError} = useForm({
     defaultValues: {currentPassword: '', newPassword: ''},
   });
 
@@ -48,12 +51,13 @@ export function ChangePasswordScreen() {
           name="currentPassword"
           label={t('auth:fields.currentPassword')}
           returnKeyType="next"
-          onSubmitEditing={() => setFocus('newPassword')}
+          onSubmitEditing={() => newPasswordRef.current?.focus()}
         />
         <PasswordField
           isNew
           control={control}
           name="newPassword"
+          inputRef={newPasswordRef}
           label={t('auth:fields.newPassword')}
           returnKeyType="done"
           onSubmitEditing={() => submitForm()}
