@@ -31,9 +31,12 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
+  // Unmounting closes the sheet at once. A Modal that fades out takes the focus back afterwards.
+  if (!isVisible) {
+    return null;
+  }
   return (
     <Modal
-      visible={isVisible}
       aria-label={title}
       transparent
       statusBarTranslucent
