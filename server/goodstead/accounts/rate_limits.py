@@ -2,6 +2,7 @@
 
 from flask import Response, request
 from marshmallow import EXCLUDE, ValidationError
+from werkzeug.exceptions import HTTPException
 
 from goodstead.accounts.authentication import get_principal
 from goodstead.accounts.schemas import ResetCodeRequestSchema
@@ -16,7 +17,8 @@ def get_email_key() -> str:
     """Return the normalised e-mail address, so that its spellings share one counter."""
     try:
         body = ResetCodeRequestSchema().load(request.get_json(silent=True) or {}, unknown=EXCLUDE)
-    except (ValidationError, RecursionError):
+    except (ValidationError, RecursionError, HTTPException):
+        # Flask-Limiter takes any exception for a Redis outage, and restarts its counts in memory.
         return f"invalid:{request.remote_addr}"
     return str(body["email"])
 

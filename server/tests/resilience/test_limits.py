@@ -2,6 +2,7 @@
 
 import pytest
 
+from goodstead.extensions import limiter
 from tests.community.factories import build_item_body
 
 MEBIBYTE = 1024 * 1024
@@ -27,6 +28,12 @@ def test_json_body_over_1_mib_is_refused_with_its_limit(member_client, path):
 
     assert response.status_code == 413
     assert response.json["fieldErrors"] == {"body": [f"body must be at most {MEBIBYTE} bytes"]}
+
+
+def test_oversized_sign_in_does_not_make_the_limiter_abandon_redis(anonymous_client):
+    post_json_text(anonymous_client, "/auth/login", "{}".ljust(MEBIBYTE + 1))
+
+    assert limiter.limiter.storage is limiter.storage
 
 
 def test_json_body_of_1_mib_is_parsed(member_client):
