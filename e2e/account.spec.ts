@@ -3,13 +3,9 @@ import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import testAccounts from '../dev/testAccounts.json';
 import {createMember} from './support/accounts';
-import {navigateTo, openApp} from './support/app';
+import {navigateTo, openApp, pressButton} from './support/app';
 import {waitForEmail} from './support/mail';
-import {
-  answerSteps,
-  clickButton,
-  completeOnboarding,
-} from './support/onboarding';
+import {answerSteps, completeOnboarding} from './support/onboarding';
 import {test} from './support/test';
 
 function getField(page: Page, name: string) {
@@ -21,7 +17,7 @@ async function signIn(
   email: string,
   password = testAccounts.password,
 ) {
-  await clickButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await getField(page, 'Email address').fill(email);
   await page.keyboard.press('Enter');
   await page.keyboard.type(password);
@@ -43,20 +39,20 @@ test('a visitor registers, answers the questionnaire and reaches Home', async ({
   page,
 }) => {
   await openApp(page);
-  await clickButton(page, 'Create an account');
+  await pressButton(page, 'Create an account');
   await getField(page, 'Your name').fill('Joan Park');
   await getField(page, 'Email address').fill(`${randomUUID()}@example.com`);
   await getField(page, 'Password').fill(testAccounts.password);
   await page.getByRole('checkbox', {name: 'I agree'}).click();
-  await clickButton(page, 'Create my account');
+  await pressButton(page, 'Create my account');
 
   await completeOnboarding(page);
 
   await expect(
     page.getByText('3 sessions, Joan, chosen with your knees in mind.'),
   ).toBeVisible();
-  await clickButton(page, 'Go to Home');
-  await clickButton(page, 'Not now');
+  await pressButton(page, 'Go to Home');
+  await pressButton(page, 'Not now');
   await expectHome(page);
 });
 
@@ -78,13 +74,13 @@ test('a member resets a forgotten password with the e-mailed code', async ({
   const {email} = await createMember(page);
   await openApp(page);
   await navigateTo(page, 'SignIn', {email});
-  await clickButton(page, 'Forgotten your password?');
-  await clickButton(page, 'Email me a code');
+  await pressButton(page, 'Forgotten your password?');
+  await pressButton(page, 'Email me a code');
   const [code] = (await waitForEmail(email)).match(/\d{6}/);
 
   await getField(page, '6-digit code').fill(code);
   await getField(page, 'New password').fill('a new password');
-  await clickButton(page, 'Save and sign in');
+  await pressButton(page, 'Save and sign in');
 
   await expectHome(page);
 });
@@ -116,11 +112,11 @@ test('the text size reaches the profile', async ({page}) => {
 
 test('a member exports their data', async ({page}) => {
   const {email} = await openSettingsAsNewMember(page);
-  await clickButton(page, 'Export my data');
+  await pressButton(page, 'Export my data');
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    clickButton(page, 'Save or send a copy'),
+    pressButton(page, 'Save or send a copy'),
   ]);
 
   expect(JSON.parse(readFileSync(await download.path(), 'utf8'))).toMatchObject(
@@ -135,23 +131,23 @@ test('a member deletes their account, then signs in and keeps it', async ({
   page,
 }) => {
   const {email} = await openSettingsAsNewMember(page);
-  await clickButton(page, 'Delete account');
-  await clickButton(page, 'Delete my account');
-  await clickButton(page, 'Yes, delete it');
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Yes, delete it');
 
   await signIn(page, email);
-  await clickButton(page, 'Keep my account');
+  await pressButton(page, 'Keep my account');
 
   await expectHome(page);
 });
 
 test('registration links to the privacy notice', async ({page}) => {
   await openApp(page);
-  await clickButton(page, 'Create an account');
+  await pressButton(page, 'Create an account');
 
   const [browserPage] = await Promise.all([
     page.context().waitForEvent('page'),
-    clickButton(page, 'Privacy notice'),
+    pressButton(page, 'Privacy notice'),
   ]);
 
   await expect(

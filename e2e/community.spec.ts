@@ -1,13 +1,18 @@
 import {expect, type Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createMember, seededAccounts, signInToApi} from './support/accounts';
-import {navigateTo, openApp, openTab, setOffline} from './support/app';
+import {
+  navigateTo,
+  openApp,
+  openTab,
+  pressButton,
+  setOffline,
+} from './support/app';
 import {
   choosePhoto,
   createPost,
   createUniqueText,
   openFeed,
-  pressButton,
   SAMPLE_PHOTO_PATH,
   TEXT_FILE_NAMED_JPG,
   writeFirstPost,

@@ -2,8 +2,14 @@ import {expect} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import testAccounts from '../dev/testAccounts.json';
 import {createMember} from './support/accounts';
-import {navigateTo, openApp, openTab, setOffline} from './support/app';
-import {clickButton, completeOnboarding} from './support/onboarding';
+import {
+  navigateTo,
+  openApp,
+  openTab,
+  pressButton,
+  setOffline,
+} from './support/app';
+import {completeOnboarding} from './support/onboarding';
 import {
   getVideoPosition,
   openShortestSession,
@@ -27,19 +33,19 @@ test('a new member registers, plays their first session, rates it and sees it do
 }) => {
   test.slow();
   await openApp(page);
-  await clickButton(page, 'Create an account');
+  await pressButton(page, 'Create an account');
   const getField = name => page.getByRole('textbox', {name, exact: true});
   await getField('Your name').fill('Joan Park');
   await getField('Email address').fill(`${randomUUID()}@example.com`);
   await getField('Password').fill(testAccounts.password);
   await page.getByRole('checkbox', {name: 'I agree'}).click();
-  await clickButton(page, 'Create my account');
+  await pressButton(page, 'Create my account');
   await completeOnboarding(page);
-  await clickButton(page, 'Go to Home');
-  await clickButton(page, 'Not now');
+  await pressButton(page, 'Go to Home');
+  await pressButton(page, 'Not now');
 
   await page.getByRole('button', {name: /^Start (?!the check)/}).click();
-  await clickButton(page, 'Start');
+  await pressButton(page, 'Start');
   await watchUntilDone(page);
   await expect(page.getByText('That’s 1 of 3 this week.')).toBeVisible();
   await rateSession(page, {effort: 3, pain: 0});
@@ -53,7 +59,7 @@ test('playback resumes at its position after the app is restarted', async ({
   const {session} = await startSession(page);
   await speedUpPlayback(page);
   await waitForPlayback(page, 40);
-  await clickButton(page, 'Pause');
+  await pressButton(page, 'Pause');
   await expect(
     page.getByRole('button', {name: 'Play', exact: true}),
   ).toBeVisible();
@@ -89,7 +95,7 @@ test('a session that is done and rated offline reaches the server on reconnect',
 }) => {
   const {member} = await startSession(page);
   await setOffline(page, true);
-  await clickButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
   await rateSession(page, {effort: 2, pain: 1});
   await openTab(page, 'Programme');
   await expect(page.getByText('1 of 3 done')).toBeVisible();
@@ -106,8 +112,8 @@ test('after "I feel unwell", Home says to speak to a doctor first', async ({
 }) => {
   const {member} = await startSession(page);
 
-  await clickButton(page, 'I feel unwell');
-  await clickButton(page, 'End session');
+  await pressButton(page, 'I feel unwell');
+  await pressButton(page, 'End session');
 
   await expect(page.getByText(/speak to a doctor/i).first()).toBeVisible();
   await expect

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {createMember, seededAccounts, signInToApi} from './support/accounts';
-import {openApp, openTab} from './support/app';
-import {clickButton, completeOnboarding} from './support/onboarding';
+import {openApp, openTab, pressButton} from './support/app';
+import {completeOnboarding} from './support/onboarding';
 import {rateSession} from './support/player';
 import {
   completeSession,
@@ -18,8 +18,8 @@ test('acceptance check 1: a new account gets three safe sessions', async ({
   await openApp(page, member);
 
   await completeOnboarding(page);
-  await clickButton(page, 'Go to Home');
-  await clickButton(page, 'Not now');
+  await pressButton(page, 'Go to Home');
+  await pressButton(page, 'Not now');
   await openTab(page, 'Programme');
 
   const videos = (await getSessions(member)).map(session => session.content);
@@ -43,11 +43,11 @@ test('acceptance check 9: five days regenerate the week and keep the done sessio
   await openApp(page, member);
   await openTab(page, 'Programme');
 
-  await clickButton(page, 'Change availability');
+  await pressButton(page, 'Change availability');
   await page.getByRole('checkbox', {name: 'Tuesday'}).click();
   await page.getByRole('checkbox', {name: 'Thursday'}).click();
-  await clickButton(page, 'Save');
-  await clickButton(page, 'Update my programme');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Update my programme');
 
   await expect(getSessionRows(page)).toHaveText([
     /Done/,
@@ -67,7 +67,7 @@ test('a tired member swaps in a gentler session with one tap', async ({
   const member = await createMember(page);
   const [original] = await getSessions(member);
   await openApp(page, member);
-  await clickButton(page, `Start ${original.content.title}`);
+  await pressButton(page, `Start ${original.content.title}`);
 
   await page.getByRole('radio', {name: 'A bit tired'}).click();
   await page.getByRole('button', {name: 'Swap for'}).click();
@@ -77,7 +77,7 @@ test('a tired member swaps in a gentler session with one tap', async ({
   ).toBeVisible();
   const [{content}] = await getSessions(member);
   expect(content.durationSec).toBeLessThan(original.content.durationSec);
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(
     page.getByRole('button', {name: `Start ${content.title}`}),
   ).toBeVisible();
@@ -88,8 +88,8 @@ test('a skipped session gives way to the next', async ({page}) => {
   await openTab(page, 'Programme');
   await getSessionRows(page).first().click();
 
-  await clickButton(page, 'Skip this session');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Skip this session');
+  await pressButton(page, 'Back');
 
   await expect(getSessionRows(page)).toHaveText([
     /Skipped/,
@@ -106,9 +106,9 @@ test('severe pain makes the week gentler and the member is told why', async ({
   });
   const [session] = await getSessions(member);
   await openApp(page, member);
-  await clickButton(page, `Start ${session.content.title}`);
+  await pressButton(page, `Start ${session.content.title}`);
 
-  await clickButton(page, 'Mark done');
+  await pressButton(page, 'Mark done');
   await rateSession(page, {effort: 4, pain: 8, painArea: 'Knee'});
 
   await expect(
@@ -129,7 +129,7 @@ test('the coach sees the next-day answer, and the member sees the follow-up', as
   await expect(
     page.getByText('How is the pain in your knee today?'),
   ).toBeVisible();
-  await clickButton(page, 'Worse');
+  await pressButton(page, 'Worse');
   await expect(page.getByText('We’re sorry it’s worse')).toBeVisible();
 
   const {flags} = await coach.callApi('GET', `/members/${member.id}`);

@@ -1,9 +1,8 @@
 import {expect} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createMember, seededAccounts} from './support/accounts';
-import {navigateTo, openApp} from './support/app';
+import {navigateTo, openApp, pressButton} from './support/app';
 import {runTimer} from './support/fitnessCheck';
-import {clickButton} from './support/onboarding';
 import {test} from './support/test';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
@@ -44,7 +43,7 @@ test('Progress shows the charts and leads to the session history', async ({
   await page.getByRole('button', {name: /progress/i}).click();
 
   await expectCharts(page);
-  await clickButton(page, 'See all sessions');
+  await pressButton(page, 'See all sessions');
   await expect(page.getByText('Session history')).toBeVisible();
   await expect(page.getByText('Pain 5 of 10').last()).toBeVisible();
 });
@@ -56,17 +55,17 @@ test('the guided check compares the chair stand and stops at a stance that is no
   const birthYear = new Date().getFullYear() - 67;
   await openApp(page, await createMember(page, {profile: {birthYear}}));
 
-  await clickButton(page, 'Start the check');
-  await clickButton(page, 'I’m ready');
+  await pressButton(page, 'Start the check');
+  await pressButton(page, 'I’m ready');
   await runTimer(page, 30);
-  await clickButton(page, 'Fewer');
+  await pressButton(page, 'Fewer');
   await page.getByRole('radio', {name: 'With women'}).click();
-  await clickButton(page, 'Save and continue');
+  await pressButton(page, 'Save and continue');
   await runTimer(page, 10);
-  await clickButton(page, 'Yes, I held it');
+  await pressButton(page, 'Yes, I held it');
   await runTimer(page, 10);
-  await clickButton(page, 'Not this time');
-  await clickButton(page, 'See my progress');
+  await pressButton(page, 'Not this time');
+  await pressButton(page, 'See my progress');
 
   await expect(page.getByText('9 stands as a starting point')).toBeVisible();
   await expect(

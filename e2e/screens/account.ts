@@ -1,24 +1,18 @@
 import type {Page} from '@playwright/test';
 import {createMember, seededAccounts} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   navigateTo,
   openApp,
   openTab,
+  pressButton,
   stallRequests,
 } from '../support/app';
-import {
-  answerSteps,
-  clickButton,
-  completeOnboarding,
-} from '../support/onboarding';
+import {answerSteps, completeOnboarding} from '../support/onboarding';
 import type {ScreenScenario, ScreenScenarios} from './ScreenScenario';
 
 const EMAIL = 'margaret.ellis@example.com';
-
-async function waitForText(page: Page, text: string) {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-}
 
 async function openSignedOut(page: Page, routeName: string, params?: object) {
   await openApp(page);
@@ -53,32 +47,32 @@ function createSettingsScenario(
 ): ScreenScenario {
   return async page => {
     await openAsMember(page, routeName);
-    await waitForText(page, expectedText);
+    await expectText(page, expectedText);
   };
 }
 
 export const accountScenarios: ScreenScenarios = {
   async welcome(page) {
     await openApp(page);
-    await waitForText(page, 'Stronger and steadier');
+    await expectText(page, 'Stronger and steadier');
   },
   async 'sign-in-error'(page) {
     await openSignedOut(page, 'SignIn', {email: 'margaret.ellis@example'});
     await page.getByRole('textbox', {name: 'Password'}).fill('a password');
-    await clickButton(page, 'Sign in');
-    await waitForText(page, 'looks unfinished');
+    await pressButton(page, 'Sign in');
+    await expectText(page, 'looks unfinished');
   },
   async registration(page) {
     await openSignedOut(page, 'Registration');
-    await waitForText(page, 'Create my account');
+    await expectText(page, 'Create my account');
   },
   async 'forgotten-password'(page) {
     await openSignedOut(page, 'ForgottenPassword', {email: EMAIL});
-    await waitForText(page, 'Email me a code');
+    await expectText(page, 'Email me a code');
   },
   async 'reset-password'(page) {
     await openSignedOut(page, 'ResetPassword', {email: EMAIL});
-    await waitForText(page, 'Check your email');
+    await expectText(page, 'Check your email');
   },
   'step-age': createStepScenario(1),
   'step-level': createStepScenario(2),
@@ -92,19 +86,19 @@ export const accountScenarios: ScreenScenarios = {
   },
   async consent(page) {
     await createStepScenario(3)(page);
-    await clickButton(page, 'Continue');
-    await waitForText(page, 'Yes, I agree');
+    await pressButton(page, 'Continue');
+    await expectText(page, 'Yes, I agree');
   },
   async 'first-week'(page) {
     await openOnboarding(page);
     await completeOnboarding(page);
-    await waitForText(page, 'Your first week is ready');
+    await expectText(page, 'Your first week is ready');
   },
   async 'first-week-error'(page) {
     await failRequests(page, '/programme');
     await openOnboarding(page);
     await completeOnboarding(page);
-    await waitForText(page, 'We couldn’t load your week');
+    await expectText(page, 'We couldn’t load your week');
   },
   settings: createSettingsScenario('Settings', 'Beginner • 3 sessions a week'),
   answers: createSettingsScenario('Answers', 'Mon, Wed, Fri'),
@@ -116,23 +110,23 @@ export const accountScenarios: ScreenScenarios = {
   async 'answers-loading'(page) {
     await stallRequests(page, '/profile');
     await openAsMember(page, 'Answers');
-    await waitForText(page, 'We plan your sessions from these');
+    await expectText(page, 'We plan your sessions from these');
   },
   async 'availability-confirmation'(page) {
     await openAsMember(page, 'EditAnswer', {step: 'availability'});
     await page.getByRole('checkbox', {name: 'Tuesday'}).click();
     await page.getByRole('checkbox', {name: 'Saturday'}).click();
-    await clickButton(page, 'Save');
-    await waitForText(page, 'Move to 5 days a week?');
+    await pressButton(page, 'Save');
+    await expectText(page, 'Move to 5 days a week?');
   },
   async 'sign-out'(page) {
     await openAsMember(page, 'Settings');
-    await clickButton(page, 'Sign out');
-    await waitForText(page, 'Stay signed in');
+    await pressButton(page, 'Sign out');
+    await expectText(page, 'Stay signed in');
   },
   async 'staff-settings'(page) {
     await openApp(page, seededAccounts.coach);
     await openTab(page, 'Account');
-    await waitForText(page, 'Text size');
+    await expectText(page, 'Text size');
   },
 };

@@ -1,13 +1,13 @@
 import {createMember, seededAccounts} from '../support/accounts';
-import {navigateTo, openApp} from '../support/app';
-import {clickButton, completeOnboarding} from '../support/onboarding';
+import {navigateTo, openApp, pressButton} from '../support/app';
+import {completeOnboarding} from '../support/onboarding';
 import type {ScreenScenarios} from './ScreenScenario';
 
 export const notificationScenarios: ScreenScenarios = {
   async prompt(page) {
     await openApp(page, await createMember(page, {profile: null}));
     await completeOnboarding(page);
-    await clickButton(page, 'Go to Home');
+    await pressButton(page, 'Go to Home');
     await page.getByText('Would a gentle reminder help?').waitFor();
   },
   async 'settings-off'(page) {

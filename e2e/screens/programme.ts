@@ -1,15 +1,16 @@
 import {expect, type Page} from '@playwright/test';
 import {createMember, seededAccounts, signInToApi} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   navigateTo,
   openApp,
   openTab,
+  pressButton,
   setOffline,
   stallRequests,
   stubResponse,
 } from '../support/app';
-import {clickButton} from '../support/onboarding';
 import {
   completeSession,
   getSessionRows,
@@ -17,10 +18,6 @@ import {
   reportEarlierKneePain,
 } from '../support/programme';
 import type {ScreenScenarios} from './ScreenScenario';
-
-async function expectText(page: Page, text: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-}
 
 async function openProgramme(page: Page, account = seededAccounts.subscriber) {
   await openApp(page, account);
@@ -84,7 +81,7 @@ export const programmeScenarios: ScreenScenarios = {
   },
   async 'week-past'(page) {
     await openProgramme(page);
-    await clickButton(page, 'Previous week');
+    await pressButton(page, 'Previous week');
     await expectText(page, 'Skipped');
   },
   async 'week-short-with-flag'(page) {
@@ -129,7 +126,7 @@ export const programmeScenarios: ScreenScenarios = {
       page,
       await createMember(page, {profile: {conditions: ['heart']}}),
     );
-    await clickButton(page, 'Start');
+    await pressButton(page, 'Start');
     await expectText(page, 'Start anyway');
   },
 };

@@ -17,6 +17,11 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', {name}).click();
 }
 
+/** A string `name` must match exactly. The last match is pressed, since an open sheet renders last. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name, exact: true}).last().click();
+}
+
 export async function navigateTo(
   page: Page,
   routeName: string,
@@ -39,12 +44,15 @@ export async function setOffline(page: Page, isOffline: boolean) {
   await page.context().setOffline(isOffline);
 }
 
-/** Leaves GET requests to the API path `path` unanswered, for a loading state. */
+/** A `*` in `path` matches one segment, such as an id. The query string is ignored. */
+function createApiMatcher(path: string) {
+  const pattern = new RegExp(`^/api${path.replaceAll('*', '[^/]+')}$`);
+  return (url: URL) => pattern.test(url.pathname);
+}
+
+/** Leaves requests to the API path `path` unanswered, for a loading state. */
 export async function stallRequests(page: Page, path: string) {
-  await page.route(
-    url => url.pathname === `/api${path}`,
-    () => {},
-  );
+  await page.route(createApiMatcher(path), () => {});
 }
 
 /** Answers requests to the API path `path` with `json`, for an empty or error state. */
@@ -54,9 +62,8 @@ export async function stubResponse(
   json: object,
   status = 200,
 ) {
-  await page.route(
-    url => url.pathname === `/api${path}`,
-    route => route.fulfill({status, json}),
+  await page.route(createApiMatcher(path), route =>
+    route.fulfill({status, json}),
   );
 }
 

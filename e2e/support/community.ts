@@ -1,7 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {createMember} from './accounts';
-import {openApp, openTab} from './app';
+import {openApp, openTab, pressButton} from './app';
 
 export const SAMPLE_PHOTO_PATH = 'dev/samples/photos/tulips.jpg';
 export const TEXT_FILE_NAMED_JPG = {
@@ -25,10 +25,6 @@ export function createPost(author, text: string) {
 export async function openFeed(page: Page, member) {
   await openApp(page, member);
   await openTab(page, 'Community');
-}
-
-export async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', {name, exact: true}).last().click();
 }
 
 export async function openGuidelinesAsNewMember(page: Page) {

@@ -1,8 +1,5 @@
 import type {Page} from '@playwright/test';
-
-export async function clickButton(page: Page, name: string) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
+import {pressButton} from './app';
 
 /** The actions that answer each onboarding step: a knee condition, 3 days and 20 minutes. */
 const STEP_ACTIONS = [
@@ -16,7 +13,7 @@ const STEP_ACTIONS = [
     await page.getByRole('checkbox', {name: 'Knee'}).click();
   },
   async (page: Page) => {
-    await clickButton(page, 'Yes, I agree');
+    await pressButton(page, 'Yes, I agree');
     for (const name of ['Monday', 'Wednesday', 'Friday']) {
       await page.getByRole('checkbox', {name}).click();
     }
@@ -34,7 +31,7 @@ export async function answerSteps(page: Page, stepCount: number) {
     stepCount,
   ).entries()) {
     if (index > 0) {
-      await clickButton(page, 'Continue');
+      await pressButton(page, 'Continue');
     }
     await answerStep(page);
   }
@@ -43,5 +40,5 @@ export async function answerSteps(page: Page, stepCount: number) {
 /** Answers every step, which leads to "Your first week is ready". */
 export async function completeOnboarding(page: Page) {
   await answerSteps(page, STEP_ACTIONS.length);
-  await clickButton(page, 'Plan my first week');
+  await pressButton(page, 'Plan my first week');
 }
