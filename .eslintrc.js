@@ -1,6 +1,21 @@
+const {readdirSync} = require('node:fs');
+
+const SCREEN_AREAS = readdirSync(`${__dirname}/src/screens`);
+
 // These Tailwind classes work in the browser preview and do nothing on a phone.
 const WEB_ONLY_CLASS =
   '/(^| )(grid|fixed|truncate|(space|divide|ring|bg-gradient)-[^ ]+)( |$)/';
+
+// The TypeScript variant of the rule adds to the restrictions on src/**; the core rule would replace them.
+function forbidScreenImports(group) {
+  const message = 'Move what two areas share to src/components or src/hooks.';
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {patterns: [{group, message}]},
+    ],
+  };
+}
 
 module.exports = {
   root: true,
@@ -62,6 +77,16 @@ module.exports = {
           },
         ],
       },
+    },
+    {
+      files: ['src/components/**', 'src/hooks/**'],
+      rules: forbidScreenImports(['**/screens/**']),
+    },
+    {
+      files: ['src/screens/**'],
+      rules: forbidScreenImports(
+        SCREEN_AREAS.flatMap(area => [`../${area}/**`, `../../${area}/**`]),
+      ),
     },
     {files: ['jest/**'], env: {jest: true}},
     {files: ['dev/preview/**', 'e2e/**'], env: {browser: true}},

@@ -11,10 +11,10 @@ import {SeekBar} from '../../components/SeekBar';
 import {Text} from '../../components/Text';
 import {TransportControls} from '../../components/TransportControls';
 import {useCatalogueItem} from '../../hooks/contentQueries';
+import {useAudioPlayer} from '../../hooks/useAudioPlayer';
 import type {RootScreenProps} from '../../navigation/types';
 import {formatContentDetails} from '../../utils/contentDetails';
 import {AudioStatusNotice} from './components/AudioStatusNotice';
-import {useAudioPlayer} from './useAudioPlayer';
 
 export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
   const {contentId} = route.params;

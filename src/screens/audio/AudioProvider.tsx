@@ -1,8 +1,8 @@
 import {type PropsWithChildren, useCallback, useEffect, useState} from 'react';
 import type {ContentItem} from '../../api/content';
+import {AudioPlayerContext, type AudioTrack} from '../../hooks/useAudioPlayer';
 import {navigationRef} from '../../navigation/navigators';
 import {BackgroundAudio} from './components/BackgroundAudio';
-import {AudioPlayerContext, type AudioTrack} from './useAudioPlayer';
 
 /** Plays one audio item at a time. It wraps the navigator, so playback outlives every screen. */
 export function AudioProvider({children}: PropsWithChildren) {

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {RestoreNotice} from '../../components/billing/RestoreNotice';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
@@ -19,7 +20,6 @@ import {PaywallLayout} from './components/PaywallLayout';
 import {PaywallLinks} from './components/PaywallLinks';
 import {PlanForm} from './components/PlanForm';
 import {PlansFallback} from './components/PlansFallback';
-import {RestoreNotice} from './components/RestoreNotice';
 import {useCheckout} from './useCheckout';
 import {useResumeContent} from './useResumeContent';
 

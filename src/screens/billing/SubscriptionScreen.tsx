@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {RestoreRow} from '../../components/billing/RestoreRow';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
@@ -8,7 +9,6 @@ import {Text} from '../../components/Text';
 import {useEntitlementQuery} from '../../hooks/billingQueries';
 import {FreePlanCard} from './components/FreePlanCard';
 import {PremiumPlanCard} from './components/PremiumPlanCard';
-import {RestoreRow} from './components/RestoreRow';
 import {StoreLinkRow} from './components/StoreLinkRow';
 
 export function SubscriptionScreen() {

@@ -12,11 +12,11 @@ import {createUser} from '../../../jest/factories';
 import {FakeSocket} from '../../../jest/fakes/FakeSocket';
 import {setConnected} from '../../../jest/network';
 import {navigateTo, renderApp, startApp} from '../../../jest/renderApp';
-import {MessageBubble} from './components/MessageBubble';
+import {MessageBubble} from '../../components/chat/MessageBubble';
 
-jest.mock('./components/MessageBubble', () => ({
+jest.mock('../../components/chat/MessageBubble', () => ({
   MessageBubble: jest.fn(
-    jest.requireActual('./components/MessageBubble').MessageBubble,
+    jest.requireActual('../../components/chat/MessageBubble').MessageBubble,
   ),
 }));
 

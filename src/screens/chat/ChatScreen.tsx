@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
+import {MessageList} from '../../components/chat/MessageList';
+import {ThreadComposer} from '../../components/chat/ThreadComposer';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useOwnThreadId} from '../../hooks/chatQueries';
 import {ChatHeader} from './components/ChatHeader';
-import {MessageList} from './components/MessageList';
-import {ThreadComposer} from './components/ThreadComposer';
 
 export function ChatScreen() {
   const {t} = useTranslation('chat');

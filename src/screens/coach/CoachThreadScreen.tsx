@@ -1,6 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
+import {MessageList} from '../../components/chat/MessageList';
+import {ThreadComposer} from '../../components/chat/ThreadComposer';
 import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
@@ -8,8 +10,6 @@ import {NoticeBanner} from '../../components/NoticeBanner';
 import {Screen} from '../../components/Screen';
 import {useThreadQuery} from '../../hooks/chatQueries';
 import type {RootScreenProps} from '../../navigation/types';
-import {MessageList} from '../chat/components/MessageList';
-import {ThreadComposer} from '../chat/components/ThreadComposer';
 import {DismissButton} from './components/DismissButton';
 import {HeaderAction} from './components/HeaderAction';
 

@@ -1,8 +1,8 @@
+import {RestrictedMemberList} from '../../components/community/RestrictedMemberList';
 import {
   useBlockedMembersQuery,
   useUnblockMember,
 } from '../../hooks/communityQueries';
-import {RestrictedMemberList} from './components/RestrictedMemberList';
 
 export function BlockedMembersScreen() {
   const query = useBlockedMembersQuery();

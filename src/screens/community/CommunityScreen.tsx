@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {Feed} from '../../components/community/Feed';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {usePostingStatusQuery} from '../../hooks/communityQueries';
-import {Feed} from './components/Feed';
 
 export function CommunityScreen() {
   const {t} = useTranslation('community');

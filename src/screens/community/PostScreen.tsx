@@ -6,6 +6,7 @@ import {hasErrorCode} from '../../api/errors';
 import inputLimits from '../../api/inputLimits.json';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {SuspensionNotice} from '../../components/community/SuspensionNotice';
 import {EmptyState} from '../../components/EmptyState';
 import {MessageComposer} from '../../components/MessageComposer';
 import {NavigationHeader} from '../../components/NavigationHeader';
@@ -22,7 +23,6 @@ import {useBottomInset} from '../../hooks/useBottomInset';
 import {useOutbox} from '../../hooks/useOutbox';
 import type {RootScreenProps} from '../../navigation/types';
 import {CommentList} from './components/CommentList';
-import {SuspensionNotice} from './components/SuspensionNotice';
 
 export function PostScreen({route, navigation}: RootScreenProps<'Post'>) {
   const {t} = useTranslation('community');

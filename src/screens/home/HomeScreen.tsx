@@ -4,10 +4,10 @@ import {UnsentSessionBanner} from '../../components/UnsentSessionBanner';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useProgrammeQuery} from '../../hooks/programmeQueries';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
-import {FitnessCheckOffer} from '../progress/components/FitnessCheckOffer';
-import {NotificationPrompt} from '../notifications/components/NotificationPrompt';
+import {FitnessCheckOffer} from './components/FitnessCheckOffer';
 import {HomeHeader} from './components/HomeHeader';
 import {NewContentCarousel} from './components/NewContentCarousel';
+import {NotificationPrompt} from './components/NotificationPrompt';
 import {ProgrammeCards} from './components/ProgrammeCards';
 import {RoutineCard} from './components/RoutineCard';
 

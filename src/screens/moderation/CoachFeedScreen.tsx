@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {Feed} from '../../components/community/Feed';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {Screen} from '../../components/Screen';
-import {Feed} from '../community/components/Feed';
 
 export function CoachFeedScreen() {
   const {t} = useTranslation('community');

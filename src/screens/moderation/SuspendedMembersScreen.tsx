@@ -1,8 +1,8 @@
+import {RestrictedMemberList} from '../../components/community/RestrictedMemberList';
 import {
   useLiftSuspension,
   useSuspendedMembersQuery,
 } from '../../hooks/moderationQueries';
-import {RestrictedMemberList} from '../community/components/RestrictedMemberList';
 
 export function SuspendedMembersScreen() {
   const query = useSuspendedMembersQuery();

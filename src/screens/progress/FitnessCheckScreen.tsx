@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import type {FitnessTestResultInput} from '../../api/progress';
+import {STANCES} from '../../components/progress/stances';
 import {useProgressQuery} from '../../hooks/progressQueries';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useOutbox} from '../../hooks/useOutbox';
@@ -9,7 +10,6 @@ import {ChairStandStep} from './check/ChairStandStep';
 import {SafetyStep} from './check/SafetyStep';
 import {StanceStep} from './check/StanceStep';
 import {SummaryStep} from './check/SummaryStep';
-import {STANCES} from './stances';
 
 type Step = 'safety' | 'chairStand' | 'balance' | 'summary';
 

@@ -3,6 +3,9 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
+import {FitnessCheckCard} from '../../components/progress/FitnessCheckCard';
+import {ProgressCards} from '../../components/progress/ProgressCards';
+import {ProgressSkeleton} from '../../components/progress/ProgressSkeleton';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
@@ -11,9 +14,6 @@ import {UnsentSessionBanner} from '../../components/UnsentSessionBanner';
 import {useProgressQuery} from '../../hooks/progressQueries';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {RootScreenProps} from '../../navigation/types';
-import {FitnessCheckCard} from './components/FitnessCheckCard';
-import {ProgressCards} from './components/ProgressCards';
-import {ProgressSkeleton} from './components/ProgressSkeleton';
 
 export function ProgressScreen({navigation}: RootScreenProps<'Progress'>) {
   const {t} = useTranslation(['progress', 'common']);

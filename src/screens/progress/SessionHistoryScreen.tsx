@@ -3,6 +3,7 @@ import {FlatList} from 'react-native';
 import {Card} from '../../components/Card';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {loadNextPage, NextPageButton} from '../../components/NextPageButton';
+import {PastSessionRow} from '../../components/progress/PastSessionRow';
 import {QueryFallback} from '../../components/QueryFallback';
 import {Screen} from '../../components/Screen';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
@@ -10,7 +11,6 @@ import {usePastSessionsQuery} from '../../hooks/progressQueries';
 import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {RootScreenProps} from '../../navigation/types';
-import {PastSessionRow} from './components/PastSessionRow';
 
 /** Reached from the list of recent sessions, so there is always at least one. */
 export function SessionHistoryScreen({

@@ -11,6 +11,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {RestoreRow} from '../../components/billing/RestoreRow';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollScreen} from '../../components/ScrollScreen';
@@ -18,11 +19,10 @@ import {SettingsRow} from '../../components/SettingsRow';
 import {SignOutDialog} from '../../components/SignOutDialog';
 import {Text} from '../../components/Text';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
-import {RestoreRow} from '../billing/components/RestoreRow';
-import {SubscriptionRow} from '../billing/components/SubscriptionRow';
-import {NotificationsRow} from '../notifications/components/NotificationsRow';
 import {AccountSummary} from './components/AccountSummary';
 import {DisplayCard} from './components/DisplayCard';
+import {NotificationsRow} from './components/NotificationsRow';
+import {SubscriptionRow} from './components/SubscriptionRow';
 
 /** Members open this from Home. For staff it is the Account tab. */
 export function SettingsScreen() {

@@ -17,7 +17,7 @@ import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {SpacesStackParamList} from '../../navigation/SpacesNavigator';
 import {formatVideoDetails} from '../../utils/contentDetails';
 import {sortByAccess} from '../../utils/contentSelection';
-import {AudioRow} from '../audio/components/AudioRow';
+import {AudioRow} from './components/AudioRow';
 import {HealthNotice} from './components/HealthNotice';
 import {SpaceIntroduction} from './components/SpaceIntroduction';
 

@@ -2,10 +2,10 @@ import {memo, useEffect, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Video from 'react-native-video';
-import {resolveApiUrl} from '../../../api/urls';
 import type {ContentItem} from '../../../api/content';
+import {resolveApiUrl} from '../../../api/urls';
+import type {AudioTrack} from '../../../hooks/useAudioPlayer';
 import {useMediaPlayback} from '../../../hooks/useMediaPlayback';
-import type {AudioTrack} from '../useAudioPlayer';
 
 /** Android reports a stop just before it reports buffering, so a stop counts only if it lasts. */
 const STOP_DEBOUNCE_MS = 700;

@@ -8,9 +8,9 @@ import {ContentImage} from '../../../components/ContentImage';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {useAudioPlayer} from '../../../hooks/useAudioPlayer';
 import {shadows} from '../../../themes/colors';
 import {useTheme} from '../../../themes/useTheme';
-import {useAudioPlayer} from '../useAudioPlayer';
 import {MiniPlayerBar} from './MiniPlayerBar';
 import {MiniPlayerStatus} from './MiniPlayerStatus';
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {RestoreNotice} from '../../../components/billing/RestoreNotice';
 import {Text} from '../../../components/Text';
 import type {Plan} from '../../../native/purchases/Purchases';
 import {getSavingPercent, sortByMonthlyPrice} from '../plans';
@@ -8,7 +9,6 @@ import type {Checkout} from '../useCheckout';
 import {CheckoutButton} from './CheckoutButton';
 import {PlanOption} from './PlanOption';
 import {PurchaseNotice} from './PurchaseNotice';
-import {RestoreNotice} from './RestoreNotice';
 
 interface PlanFormProps {
   plans: Plan[];

@@ -1,10 +1,10 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {AnnouncedNotice} from '../../../components/billing/AnnouncedNotice';
 import {Button} from '../../../components/Button';
 import type {QueryStatus} from '../../../components/QueryFallback';
 import {Skeleton} from '../../../components/Skeleton';
-import {AnnouncedNotice} from './AnnouncedNotice';
 
 export function PlansFallback({query}: {query: QueryStatus}) {
   const {t} = useTranslation(['billing', 'common']);

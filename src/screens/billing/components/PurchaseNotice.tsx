@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {AnnouncedNotice} from '../../../components/billing/AnnouncedNotice';
 import {
   getErrorCodeMessage,
   getErrorMessage,
 } from '../../../utils/errorMessages';
 import type {Checkout} from '../useCheckout';
-import {AnnouncedNotice} from './AnnouncedNotice';
 
 /** Says why the last purchase did not unlock Premium. */
 export function PurchaseNotice({checkout}: {checkout: Checkout}) {

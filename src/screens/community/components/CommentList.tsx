@@ -3,6 +3,9 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import type {Post, PostComment} from '../../../api/community';
+import {ItemCard} from '../../../components/community/ItemCard';
+import {PostCard} from '../../../components/community/PostCard';
+import {QueuedCommentCard} from '../../../components/community/QueuedCommentCard';
 import {NextPageButton} from '../../../components/NextPageButton';
 import {
   QueryFallback,
@@ -15,9 +18,6 @@ import {useCommentsQuery} from '../../../hooks/communityQueries';
 import {useContentContainerStyle} from '../../../hooks/useContentContainerStyle';
 import {useManualRefresh} from '../../../hooks/useManualRefresh';
 import {useOutboxEntries} from '../../../hooks/useOutbox';
-import {ItemCard} from './ItemCard';
-import {PostCard} from './PostCard';
-import {QueuedCommentCard} from './QueuedCommentCard';
 
 interface CommentListProps {
   post: Post;

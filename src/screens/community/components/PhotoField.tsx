@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {PhotoFrame} from '../../../components/community/PhotoFrame';
 import {FieldError} from '../../../components/FieldError';
 import {NoticeBanner} from '../../../components/NoticeBanner';
 import type {LocalFile} from '../../../native/LocalFile';
 import {getErrorMessage} from '../../../utils/errorMessages';
 import {usePickPhoto} from '../usePickPhoto';
-import {PhotoFrame} from './PhotoFrame';
 
 interface PhotoFieldProps {
   file: LocalFile | null;

@@ -7,10 +7,10 @@ import {View} from 'react-native';
 import type {ReportedItem} from '../../../api/moderation';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
+import {ItemHeader} from '../../../components/community/ItemHeader';
+import {PhotoButton} from '../../../components/community/PhotoButton';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {ItemHeader} from '../../community/components/ItemHeader';
-import {PhotoButton} from '../../community/components/PhotoButton';
 import {ReviewButtons} from './ReviewButtons';
 import {SuspendButton} from './SuspendButton';
 

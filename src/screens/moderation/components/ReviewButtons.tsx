@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import type {ReportedItem} from '../../../api/moderation';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {Button} from '../../../components/Button';
+import {HideItemDialog} from '../../../components/community/HideItemDialog';
 import {useRemoveItem, useRestoreItem} from '../../../hooks/moderationQueries';
 import {showErrorToast, showToast} from '../../../utils/toast';
-import {HideItemDialog} from '../../community/components/HideItemDialog';
 
 export function ReviewButtons({item}: {item: ReportedItem}) {
   const {t} = useTranslation('community');

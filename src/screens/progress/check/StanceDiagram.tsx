@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
+import type {Stance} from '../../../components/progress/stances';
 import {useTheme} from '../../../themes/useTheme';
-import type {Stance} from '../stances';
 
 /** The sole of a right shoe, 36 wide and 88 long, with its toe at the top. */
 const SOLE_PATH =

@@ -3,9 +3,9 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {OfflineBanner} from '../../../components/OfflineBanner';
+import {STANCES} from '../../../components/progress/stances';
+import {SummaryCard} from '../../../components/progress/SummaryCard';
 import {UnsentSessionBanner} from '../../../components/UnsentSessionBanner';
-import {STANCES} from '../stances';
-import {SummaryCard} from '../components/SummaryCard';
 import {CheckPage} from './CheckPage';
 
 interface SummaryStepProps {

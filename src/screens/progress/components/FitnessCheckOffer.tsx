@@ -1,8 +1,0 @@
-import {useProgressQuery} from '../../../hooks/progressQueries';
-import {FitnessCheckCard} from './FitnessCheckCard';
-
-/** Home's card, which appears while a check is due. */
-export function FitnessCheckOffer() {
-  const check = useProgressQuery().data?.fitnessCheck;
-  return check && <FitnessCheckCard check={check} isShownOnlyWhenDue />;
-}
