@@ -6,10 +6,9 @@ import {ContentImage} from '../../components/ContentImage';
 import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
+import {PlaybackControls} from '../../components/PlaybackControls';
 import {ScrollScreen} from '../../components/ScrollScreen';
-import {SeekBar} from '../../components/SeekBar';
 import {Text} from '../../components/Text';
-import {TransportControls} from '../../components/TransportControls';
 import {useCatalogueItem} from '../../hooks/contentQueries';
 import {useAudioPlayer} from '../../hooks/useAudioPlayer';
 import type {RootScreenProps} from '../../navigation/types';
@@ -53,16 +52,7 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
         </Text>
       </View>
       <View className="gap-2 px-1 pb-2">
-        <SeekBar
-          timeline={playback.timeline}
-          durationSec={playback.durationSec}
-          onSeek={playback.seekTo}
-        />
-        <TransportControls
-          isPaused={playback.isPaused}
-          onTogglePaused={playback.togglePaused}
-          onSeekBy={playback.seekBy}
-        />
+        <PlaybackControls playback={playback} />
       </View>
       {detail?.transcript ? (
         <View className="gap-3 px-1">

@@ -171,3 +171,13 @@ test('the full player explains an episode that has left the catalogue', async ()
 
   expect(await screen.findByText('This is no longer available.')).toBeVisible();
 });
+
+test('the full player skips forward by 10 seconds', async () => {
+  await startEpisode();
+  await playVideo(0, 12, 'audio');
+  await pressButton(/^Open the player/);
+
+  await pressButton('Forward 10 seconds');
+
+  expect(seekMock).toHaveBeenLastCalledWith(22);
+});

@@ -1,8 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {ScrollView, View} from 'react-native';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
-import {SeekBar} from '../../../components/SeekBar';
-import {TransportControls} from '../../../components/TransportControls';
+import {PlaybackControls} from '../../../components/PlaybackControls';
 import {useBottomInset} from '../../../hooks/useBottomInset';
 import {useTheme} from '../../../themes/useTheme';
 import type {ExerciseSession} from '../hooks/useExerciseSession';
@@ -23,16 +22,7 @@ export function PortraitControls({
       <ScrollView contentContainerStyle={{flexGrow: 1}}>
         <PlaybackMessage playback={playback} />
         <View className="grow justify-evenly gap-2.5 px-4 pb-2">
-          <SeekBar
-            timeline={playback.timeline}
-            durationSec={playback.durationSec}
-            onSeek={playback.seekTo}
-          />
-          <TransportControls
-            isPaused={playback.isPaused}
-            onTogglePaused={playback.togglePaused}
-            onSeekBy={playback.seekBy}
-          />
+          <PlaybackControls playback={playback} />
           {children}
           {isLargeText && <MarkDoneButton session={session} />}
         </View>
