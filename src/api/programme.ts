@@ -8,6 +8,7 @@ export type CareState = Schemas['CareState'];
 export type LevelOffer = Schemas['LevelOffer'];
 export type LevelDecision = Schemas['LevelDecision'];
 export type FollowUpAnswer = Schemas['FollowUpInput']['answer'];
+export type FollowUpInput = {flagId: string; answer: FollowUpAnswer};
 
 /** Returns the week of `weekStart`, or the current week. */
 export async function fetchProgramme(weekStart?: string): Promise<Programme> {
@@ -47,10 +48,10 @@ export async function answerLevelOffer(
   return (await apiClient.post('/programme/level-decision', decision)).data;
 }
 
-export async function answerFollowUp(
-  flagId: string,
-  answer: FollowUpAnswer,
-): Promise<void> {
+export async function answerFollowUp({
+  flagId,
+  answer,
+}: FollowUpInput): Promise<void> {
   await apiClient.put(`/pain-flags/${flagId}/follow-up`, {answer});
 }
 

@@ -6,12 +6,9 @@ import {
 } from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {
-  answerFollowUp,
   answerLevelOffer,
-  type CareState,
   fetchGentlerAlternative,
   fetchProgramme,
-  type FollowUpAnswer,
   type LevelDecision,
   markResolutionsSeen,
   type Programme,
@@ -25,18 +22,29 @@ import {profileKeys} from './profileQueries';
 import {usePendingSessionLogs} from './sessionLogQueries';
 import {useOutboxEntries} from './useOutbox';
 
-/** The current week, including the sessions and reports that are still in the outbox. */
+/** The current week, including the sessions, reports and answers that are still in the outbox. */
 export function useProgrammeQuery() {
   const pendingLogs = usePendingSessionLogs();
   const hasPendingUnwellReport = useOutboxEntries('reportUnwell').length > 0;
+  const pendingAnswers = useOutboxEntries('answerFollowUp');
   const addPendingWrites = useCallback(
-    (programme: Programme): Programme => ({
-      ...pendingLogs.reduce(addSessionLog, programme),
-      care: hasPendingUnwellReport
-        ? {...programme.care, doctorFirstReason: 'unwell'}
-        : programme.care,
-    }),
-    [pendingLogs, hasPendingUnwellReport],
+    (programme: Programme): Programme => {
+      const {doctorFirstReason, followUpQuestion} = programme.care;
+      const isAnswered = pendingAnswers.some(
+        ({payload}) => payload.flagId === followUpQuestion?.id,
+      );
+      return {
+        ...pendingLogs.reduce(addSessionLog, programme),
+        care: {
+          ...programme.care,
+          doctorFirstReason: hasPendingUnwellReport
+            ? 'unwell'
+            : doctorFirstReason,
+          followUpQuestion: isAnswered ? null : followUpQuestion,
+        },
+      };
+    },
+    [pendingLogs, hasPendingUnwellReport, pendingAnswers],
   );
   return useQuery({
     queryKey: programmeKeys.current,
@@ -117,27 +125,11 @@ export function useAnswerLevelOffer(
   });
 }
 
-/** A write that answers or dismisses the part of the care state named `key`. */
-function useCareMutation<Variables>(
-  key: keyof Pick<CareState, 'followUpQuestion' | 'coachFollowUp'>,
-  mutationFn: (variables: Variables) => Promise<void>,
-) {
+export function useDismissCoachFollowUp() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn,
-    onSuccess: () => applyCareChanges(queryClient, {[key]: null}),
+    mutationFn: markResolutionsSeen,
+    onSuccess: () => applyCareChanges(queryClient, {coachFollowUp: null}),
     onError: showErrorToast,
   });
-}
-
-export function useAnswerFollowUp() {
-  return useCareMutation(
-    'followUpQuestion',
-    ({flagId, answer}: {flagId: string; answer: FollowUpAnswer}) =>
-      answerFollowUp(flagId, answer),
-  );
-}
-
-export function useDismissCoachFollowUp() {
-  return useCareMutation<void>('coachFollowUp', markResolutionsSeen);
 }

@@ -1,18 +1,30 @@
-import {screen} from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {screen, waitFor} from '@testing-library/react-native';
 import {pressButton} from '../../../jest/accountActions';
 import {apiMock, getRequestBodies} from '../../../jest/apiMock';
+import {setConnected} from '../../../jest/network';
 import {
   createPlannedSession,
   createProgramme,
 } from '../../../jest/programmeFactories';
-import {renderApp} from '../../../jest/renderApp';
+import {renderApp, startApp} from '../../../jest/renderApp';
 
 const followUpQuestion = {id: 'flag-1', kind: 'pain', painArea: 'knee'};
 
-async function openHome(overrides) {
+async function openHome(overrides = {}) {
   apiMock.onGet('/programme').reply(200, createProgramme(overrides));
-  await renderApp();
+  return renderApp();
 }
+
+test('the greeting takes the screen reader focus', async () => {
+  const {screenReader} = await openHome();
+
+  await waitFor(() =>
+    expect(
+      screenReader.moveFocus.mock.lastCall?.[0].props['aria-label'],
+    ).toMatch(/^Good \w+, Ann$/),
+  );
+});
 
 test('offers the first session that is neither done nor skipped', async () => {
   await openHome({
@@ -64,23 +76,69 @@ test.each([
   ]);
 });
 
-test('gives advice after the answer that the pain is worse', async () => {
-  apiMock.onPut('/pain-flags/flag-1/follow-up').reply(204);
-  await openHome({care: {followUpQuestion}});
+describe('the next-day question', () => {
+  const FOLLOW_UP_PATH = '/pain-flags/flag-1/follow-up';
+  const QUESTION = 'How is the pain in your knee today?';
 
-  await pressButton('Worse');
+  async function answerOffline(label) {
+    const services = await openHome({care: {followUpQuestion}});
+    await screen.findByText(QUESTION);
+    await setConnected(false);
+    await pressButton(label);
+    return services;
+  }
 
-  expect(
-    await screen.findByText(/call your local emergency number/),
-  ).toBeVisible();
-});
+  function waitForAnswer(answer) {
+    return waitFor(() =>
+      expect(getRequestBodies('put', FOLLOW_UP_PATH)).toEqual([{answer}]),
+    );
+  }
 
-test('keeps the next-day question when its answer cannot be sent', async () => {
-  apiMock.onPut('/pain-flags/flag-1/follow-up').networkError();
-  await openHome({care: {followUpQuestion}});
+  beforeEach(() => apiMock.onPut(FOLLOW_UP_PATH).reply(204));
 
-  await pressButton('Better');
+  test('gives advice after the answer that the pain is worse', async () => {
+    await openHome({care: {followUpQuestion}});
 
-  await screen.findByText(/We couldn’t connect/);
-  expect(screen.getByText('How is the pain in your knee today?')).toBeVisible();
+    await pressButton('Worse');
+
+    expect(
+      await screen.findByText(/call your local emergency number/),
+    ).toBeVisible();
+  });
+
+  test('offline, says that the coach will be told on reconnect', async () => {
+    await answerOffline('Worse');
+
+    expect(
+      await screen.findByText(/tell your coach when you reconnect/),
+    ).toBeVisible();
+  });
+
+  test('is not asked again while its answer waits in the outbox', async () => {
+    await answerOffline('Better');
+
+    await screen.findByText(/good to hear/);
+    expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('sends an offline answer on reconnect', async () => {
+    await answerOffline('Worse');
+
+    await setConnected(true);
+
+    await waitForAnswer('worse');
+  });
+
+  test('sends an offline answer after a restart', async () => {
+    const services = await answerOffline('Worse');
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('persist:state')).toContain('flag-1'),
+    );
+    screen.unmount();
+
+    await startApp(services);
+    await setConnected(true);
+
+    await waitForAnswer('worse');
+  });
 });

@@ -5,6 +5,7 @@ import {
 } from './communityOperations';
 import type {OutboxOperation} from './OutboxOperation';
 import {saveFitnessTestResultOperation} from './fitnessTestOperations';
+import {answerFollowUpOperation} from './followUpOperations';
 import {
   reportUnwellOperation,
   saveSessionLogOperation,
@@ -12,6 +13,7 @@ import {
 
 /** Every write that works offline. The keys are persisted, so renaming one needs a migration. */
 export const outboxOperations = {
+  answerFollowUp: answerFollowUpOperation,
   createComment: createCommentOperation,
   createPost: createPostOperation,
   saveFitnessTestResult: saveFitnessTestResultOperation,

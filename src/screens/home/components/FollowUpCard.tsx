@@ -1,4 +1,5 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {CareState, FollowUpAnswer} from '../../../api/programme';
@@ -6,8 +7,9 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {NoticeBanner} from '../../../components/NoticeBanner';
 import {Text} from '../../../components/Text';
-import {useAnswerFollowUp} from '../../../hooks/programmeQueries';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useOutbox} from '../../../hooks/useOutbox';
 import {useTheme} from '../../../themes/useTheme';
 import {formatPainAreas} from '../../../utils/programme';
 import {showToast} from '../../../utils/toast';
@@ -18,32 +20,37 @@ const ANSWERS: FollowUpAnswer[] = ['better', 'same', 'worse'];
 export function FollowUpCard({flag}: {flag: CareState['followUpQuestion']}) {
   const {t} = useTranslation(['home', 'common']);
   const {isLargeText} = useTheme();
-  const {mutate, reset, isPending, isSuccess, variables} = useAnswerFollowUp();
-  const isWorse = isSuccess && variables.answer === 'worse';
-  useAnnouncement(isWorse ? t('followUp.worse.message') : null);
+  const isOnline = useIsOnline();
+  const answers = useOutbox('answerFollowUp');
+  const [isAdviceVisible, setIsAdviceVisible] = useState(false);
+  const advice = t('followUp.worse.message', {
+    coachStatus: t(
+      `followUp.worse.${isOnline ? 'coachOnline' : 'coachOffline'}`,
+    ),
+  });
+  useAnnouncement(isAdviceVisible ? advice : null);
 
   function sendAnswer(flagId: string, answer: FollowUpAnswer): void {
-    mutate(
-      {flagId, answer},
-      {
-        onSuccess: () =>
-          answer !== 'worse' && showToast(t(`followUp.thanks.${answer}`)),
-      },
-    );
+    answers.enqueue({flagId, answer});
+    if (answer === 'worse') {
+      setIsAdviceVisible(true);
+    } else {
+      showToast(t(`followUp.thanks.${answer}`));
+    }
   }
 
-  if (isWorse) {
+  if (isAdviceVisible) {
     return (
       <NoticeBanner
         tone="warning"
         icon={HeartHandshake}
         title={t('followUp.worse.title')}
-        message={t('followUp.worse.message')}>
+        message={advice}>
         <Button
           isSmall
           variant="outline"
           label={t('common:actions.close')}
-          onPress={reset}
+          onPress={() => setIsAdviceVisible(false)}
         />
       </NoticeBanner>
     );
@@ -69,7 +76,6 @@ export function FollowUpCard({flag}: {flag: CareState['followUpQuestion']}) {
             isSmall
             variant="outline"
             label={t(`followUp.answers.${answer}`)}
-            isDisabled={isPending}
             onPress={() => sendAnswer(flag.id, answer)}
             className="grow"
           />

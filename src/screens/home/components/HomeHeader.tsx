@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {IconButton} from '../../../components/IconButton';
+import {ScreenTitle} from '../../../components/ScreenTitle';
 import {Text} from '../../../components/Text';
 import {useUnreadCount} from '../../../hooks/chatQueries';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -26,11 +27,17 @@ export function HomeHeader() {
   const {displayName} = useCurrentUser();
   const unreadCount = useUnreadCount();
   const partOfDay = useSyncExternalStore(focusManager.subscribe, getPartOfDay);
+  const greeting = t(`greeting.${partOfDay}`);
+  const firstName = getFirstName(displayName);
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2">
       <View className="max-w-full pl-1">
-        <Text variant="label">{t(`greeting.${partOfDay}`)}</Text>
-        <Text variant="title">{getFirstName(displayName)}</Text>
+        <Text aria-hidden variant="label">
+          {greeting}
+        </Text>
+        <ScreenTitle variant="title" aria-label={`${greeting} ${firstName}`}>
+          {firstName}
+        </ScreenTitle>
       </View>
       <View className="flex-row gap-2.5">
         <IconButton

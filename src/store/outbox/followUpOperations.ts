@@ -1,0 +1,11 @@
+import {answerFollowUp, type FollowUpInput} from '../../api/programme';
+import {applyCareChanges} from '../../query/programmeCache';
+import type {OutboxOperation} from './OutboxOperation';
+
+export const answerFollowUpOperation: OutboxOperation<FollowUpInput> = {
+  queue: 'sessionLogs',
+  async send(input, {queryClient}) {
+    await answerFollowUp(input);
+    applyCareChanges(queryClient, {followUpQuestion: null});
+  },
+};
