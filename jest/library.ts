@@ -17,7 +17,10 @@ export function createSpaceItem(kind, overrides = {}) {
 }
 
 /** Serves the catalogue, the profile and the entitlement. Each item can be opened. */
-export function mockLibraryApi(items, {hasPremium = false} = {}) {
+export function mockLibraryApi(
+  items,
+  {hasPremium = false, mediaVersion = 'version-1'} = {},
+) {
   apiMock
     .onGet('/content')
     .reply(({headers}) =>
@@ -38,6 +41,7 @@ export function mockLibraryApi(items, {hasPremium = false} = {}) {
       captions: null,
       transcript: 'Welcome to the podcast.',
       mediaKey: `/media/token/${item.id}`,
+      mediaVersion,
     });
   }
 }

@@ -11,6 +11,11 @@ import {CATALOGUE_QUERY_KEY, saveCatalogue} from '../query/catalogueStorage';
 export const contentKeys = {
   catalogue: CATALOGUE_QUERY_KEY,
   detail: (contentId: string) => ['contentDetail', contentId],
+  downloadRefresh: (contentId: string) => [
+    ...CATALOGUE_QUERY_KEY,
+    'downloadRefresh',
+    contentId,
+  ],
 } as const;
 
 export function useCatalogueQuery() {

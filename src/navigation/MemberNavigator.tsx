@@ -8,6 +8,7 @@ import {ContentAccessProvider} from '../components/ContentAccessProvider';
 import {AudioProvider} from '../screens/audio/AudioProvider';
 import {MiniPlayer} from '../screens/audio/components/MiniPlayer';
 import {usePurchaseSync} from '../hooks/purchaseQueries';
+import {useDownloadRefresh} from '../hooks/useDownloadRefresh';
 import {useProfileSync} from '../hooks/useProfileSync';
 import {useRatingDraftRecovery} from '../hooks/useRatingDraft';
 import {useReminders} from '../hooks/useReminders';
@@ -63,6 +64,7 @@ function MemberTabs() {
 }
 
 export function MemberNavigator() {
+  useDownloadRefresh();
   useProfileSync();
   usePurchaseSync();
   useRatingDraftRecovery();

@@ -7,6 +7,8 @@ export interface Download {
   pageCount: number | null;
   /** Relative to the root of `FileStorage`. */
   localPath: string;
+  /** Missing from a download that an earlier version of the app stored. */
+  mediaVersion?: string;
   downloadedAt: string;
 }
 

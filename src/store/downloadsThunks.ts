@@ -1,7 +1,11 @@
 import {resolveApiUrl} from '../api/urls';
-import {fetchContentDetail} from '../api/content';
+import {type ContentDetail, fetchContentDetail} from '../api/content';
 import {ApiError} from '../api/errors';
-import {downloadAdded, downloadRemoved} from './downloadsSlice';
+import type {
+  DownloadOptions,
+  FileStorage,
+} from '../native/fileStorage/FileStorage';
+import {type Download, downloadAdded, downloadRemoved} from './downloadsSlice';
 import type {AppThunk} from './store';
 
 /** At four bytes a character, this stays within the 255 bytes of a file name. */
@@ -19,29 +23,59 @@ function createFileName(title: string): string {
   return `Goodstead - ${safeTitle.trim()}.pdf`;
 }
 
+/** Stores the tool's file. `FileStorage` replaces an earlier copy only with a complete one. */
+async function storeFile(
+  {id: contentId, title, pageCount, mediaKey, mediaVersion}: ContentDetail,
+  fileStorage: FileStorage,
+  options: DownloadOptions,
+): Promise<Download> {
+  if (!mediaKey || !mediaVersion) {
+    throw new ApiError('not_found');
+  }
+  const localPath = `${getDirectory(contentId)}/${createFileName(title)}`;
+  await fileStorage.download(resolveApiUrl(mediaKey), localPath, options);
+  const downloadedAt = new Date().toISOString();
+  return {contentId, title, pageCount, localPath, mediaVersion, downloadedAt};
+}
+
 export function downloadTool(
   contentId: string,
   onProgress: (fraction: number) => void,
 ): AppThunk {
   return async (dispatch, getState, {services: {fileStorage}}) => {
     const {dataOwnerId} = getState().authSession;
-    const {title, pageCount, mediaKey} = await fetchContentDetail(contentId);
-    if (!mediaKey) {
-      throw new ApiError('not_found');
-    }
-    const localPath = `${getDirectory(contentId)}/${createFileName(title)}`;
-    await fileStorage.download(resolveApiUrl(mediaKey), localPath, {
-      onProgress,
-    });
+    const detail = await fetchContentDetail(contentId);
+    const download = await storeFile(detail, fileStorage, {onProgress});
     if (getState().authSession.dataOwnerId !== dataOwnerId) {
       // The member signed out during the download.
       await fileStorage.remove(getDirectory(contentId));
       throw new ApiError('cancelled');
     }
-    const downloadedAt = new Date().toISOString();
-    dispatch(
-      downloadAdded({contentId, title, pageCount, localPath, downloadedAt}),
-    );
+    dispatch(downloadAdded(download));
+  };
+}
+
+/** Downloads the tool again if an editor has replaced its file. */
+export function refreshDownload(
+  contentId: string,
+  signal?: AbortSignal,
+): AppThunk {
+  return async (dispatch, getState, {services: {fileStorage}}) => {
+    const detail = await fetchContentDetail(contentId);
+    const oldDownload = getState().downloads[contentId];
+    if (!oldDownload || oldDownload.mediaVersion === detail.mediaVersion) {
+      return;
+    }
+    const download = await storeFile(detail, fileStorage, {signal});
+    if (!getState().downloads[contentId]) {
+      // The member removed the tool, or signed out, during the download.
+      await fileStorage.remove(getDirectory(contentId));
+      return;
+    }
+    dispatch(downloadAdded(download));
+    if (oldDownload.localPath !== download.localPath) {
+      await fileStorage.remove(oldDownload.localPath);
+    }
   };
 }
 

@@ -43,6 +43,11 @@ class ContentDetailSchema(ContentItemSchema):
     media_key = fields.String(
         attribute="media_url", allow_none=True, metadata={"description": "A signed, relative URL."}
     )
+    media_version = fields.UUID(
+        attribute="media_key",
+        allow_none=True,
+        metadata={"description": "Changes when the item's file is replaced."},
+    )
 
 
 class CatalogueSchema(ResponseSchema):

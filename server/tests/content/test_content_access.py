@@ -4,7 +4,7 @@ import pytest
 
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentKind, ContentStatus
-from tests.factories import ContentItemFactory, EntitlementFactory
+from tests.factories import ContentItemFactory, EntitlementFactory, MediaAssetFactory
 
 
 @pytest.mark.parametrize("kind", ContentKind)
@@ -28,6 +28,13 @@ def test_subscriber_gets_signed_url_of_premium_video(member, member_client):
     item = ContentItemFactory(premium=True)
 
     assert member_client.get(f"/content/{item.id}").json["mediaKey"].endswith("/index.m3u8")
+
+
+def test_media_version_identifies_current_file(member_client):
+    asset = MediaAssetFactory()
+    item = ContentItemFactory(premium=False, media_key=asset.key)
+
+    assert member_client.get(f"/content/{item.id}").json["mediaVersion"] == str(asset.key)
 
 
 def test_catalogue_omits_premium_article_body(member_client):

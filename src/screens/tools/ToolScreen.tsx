@@ -17,7 +17,7 @@ export function ToolScreen({route}: RootScreenProps<'Tool'>) {
   const download = useAppSelector(state => state.downloads[contentId]);
 
   if (download) {
-    return <ToolViewer download={download} />;
+    return <ToolViewer key={download.mediaVersion} download={download} />;
   }
   return (
     <ScrollScreen header={<NavigationHeader title={t('tools.title')} />}>

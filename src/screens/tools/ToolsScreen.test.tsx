@@ -54,6 +54,7 @@ function createDownloadState() {
     title: 'Planner',
     pageCount: 2,
     localPath: LOCAL_PATH,
+    mediaVersion: 'version-1',
     downloadedAt: '2027-01-04T09:00:00Z',
   };
   return {downloads: {[tool.id]: download}};
@@ -206,4 +207,39 @@ test('a download that the server refuses opens the paywall', async () => {
   await pressButton('Download Planner');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Paywall'));
+});
+
+describe('after an editor replaces the PDF', () => {
+  async function replacePdfWhileOffline() {
+    await renderTools();
+    await downloadTool();
+    await setConnected(false);
+    mockLibraryApi([{...tool, pageCount: 3}], {mediaVersion: 'version-2'});
+  }
+
+  function readStoredPdf() {
+    return files.get(`/container-1/Documents/user/${LOCAL_PATH}`);
+  }
+
+  test('the download is updated on reconnect', async () => {
+    await replacePdfWhileOffline();
+    setTransferHandler(transfer => transfer.respond(200, 'new document'));
+
+    await setConnected(true);
+
+    await screen.findByText('Downloaded • 3 pages');
+    expect(readStoredPdf()).toBe('new document');
+  });
+
+  test('the old copy opens until the new one is complete', async () => {
+    await replacePdfWhileOffline();
+    const transferPromise = new Promise(setTransferHandler);
+    await setConnected(true);
+    await transferPromise;
+
+    await pressButton('Open Planner');
+
+    await screen.findByText(/Planner\.pdf$/);
+    expect(readStoredPdf()).toBe('document');
+  });
 });
