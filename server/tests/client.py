@@ -60,3 +60,12 @@ def enable_response_validation(app):
             Draft202012Validator(schema).validate(response.json)
 
     request_finished.connect(validate_response, app, weak=False)
+
+
+def list_values(client, path, key, **query):
+    """Return `key` of every item, following the cursor through pages of one item."""
+    page = client.get(path, query_string={"limit": 1, **query}).json
+    values = [item[key] for item in page["items"]]
+    if page["nextCursor"]:
+        values += list_values(client, path, key, **{**query, "cursor": page["nextCursor"]})
+    return values

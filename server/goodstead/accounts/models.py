@@ -2,7 +2,16 @@ import enum
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Index, SmallInteger, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    DateTime,
+    ForeignKey,
+    Index,
+    SmallInteger,
+    Text,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -42,13 +51,12 @@ class User(Base):
         Index(None, "role", "created_at"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         # The coaches' member directory: its order, and its search for any part of a word.
-        Index("ix_users_sort_name", text("lower(display_name)"), "id"),
+        Index(None, "search_text", "id"),
         Index(
             "ix_users_search",
-            "display_name",
-            "email",
+            "search_text",
             postgresql_using="gin",
-            postgresql_ops={"display_name": "gin_trgm_ops", "email": "gin_trgm_ops"},
+            postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
     )
 
@@ -58,6 +66,12 @@ class User(Base):
     password_hash: Mapped[str]
     # On the user rather than the profile, because staff have a name and no profile.
     display_name: Mapped[str]
+    # Without case, accents and apostrophes. The "C" collation lets the index find a prefix.
+    search_text: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed(r"normalize_search_text(display_name || E'\n' || email)"),
+        deferred=True,
+    )
     role: Mapped[Role]
     created_at: Mapped[CreationTime]
     terms_accepted_at: Mapped[datetime | None]

@@ -4,7 +4,7 @@ from typing import Any
 from goodstead.accounts.authentication import get_principal, require_role
 from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
-from goodstead.coaching import chat, email_preferences, inbox, members, schemas
+from goodstead.coaching import chat, directory, email_preferences, inbox, members, schemas
 from goodstead.coaching.models import EmailPreferences
 from goodstead.pagination import Cursor, Page, PageQuerySchema
 from goodstead.write_limit import limit_writes
@@ -80,7 +80,7 @@ def list_waiting_threads(cursor: Cursor | None, limit: int) -> Page[Any]:
 @blueprint.arguments(schemas.MemberSearchSchema, location="query")
 @blueprint.response(200, schemas.MemberPageSchema)
 def search_members(search: str, cursor: uuid.UUID | None, limit: int) -> Page[Any]:
-    return members.search_members(search, cursor, limit)
+    return directory.search_members(search, cursor, limit)
 
 
 @blueprint.get("/members/<uuid:member_id>")

@@ -3,7 +3,7 @@ import uuid
 from datetime import datetime
 from functools import cached_property
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goodstead.database import Base, UpdateTime, UuidPrimaryKey
@@ -101,6 +101,17 @@ class ContentItem(Base):
     __tablename__ = "content_items"
     __table_args__ = (
         Index(None, "discipline_id", "duration_sec"),
+        # The editor's list: its filters, and its search for any part of a word.
+        Index(None, "kind", "updated_at", "id"),
+        Index(None, "status", "updated_at", "id"),
+        Index(
+            "ix_content_items_search",
+            literal_column(
+                "get_content_search_text(title, kind, duration_sec, discipline_id, space_id)"
+            ).label("search_text"),
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
         CheckConstraint("NOT (premium AND discipline_id = 'beginner')", name="beginner_is_free"),
         CheckConstraint("status <> 'published' OR published_at IS NOT NULL", name="published_at"),
     )

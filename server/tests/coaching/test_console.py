@@ -4,17 +4,9 @@ import pytest
 
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
+from tests.client import list_values
 from tests.coaching.factories import PainFlagFactory, get_thread_path, post_message
 from tests.factories import create_member
-
-
-def list_values(client, path, key, **query):
-    """Return `key` of every item, following the cursor through pages of one item."""
-    page = client.get(path, query_string={"limit": 1, **query}).json
-    values = [item[key] for item in page["items"]]
-    if page["nextCursor"]:
-        values += list_values(client, path, key, **{**query, "cursor": page["nextCursor"]})
-    return values
 
 
 def dismiss_message(client, member, message):
@@ -95,6 +87,28 @@ def test_search_matches_each_word_literally(coach_client, search, expected_names
     create_member(display_name="Alan Kerr")
 
     assert list_values(coach_client, "/members", "displayName", search=search) == expected_names
+
+
+def test_search_lists_names_that_start_with_it_first(coach_client):
+    for name in ["Joanna Reid", "Anne Young", "Alan Mann", "Ann Lee", "Bo Diaz"]:
+        create_member(display_name=name)
+
+    names = list_values(coach_client, "/members", "displayName", search="ann")
+
+    assert names == ["Ann Lee", "Anne Young", "Alan Mann", "Joanna Reid"]
+
+
+@pytest.mark.parametrize("search", ["zoe obrien", "ZOË", "o'brien"])
+def test_search_ignores_accents_and_apostrophes(coach_client, search):
+    member = create_member(display_name="Zoë O\u2019Brien")
+
+    assert list_values(coach_client, "/members", "id", search=search) == [str(member.id)]
+
+
+def test_search_finds_a_member_by_a_changed_name(member, member_client, coach_client):
+    member_client.patch("/account", json={"displayName": "Peggy Ellis"})
+
+    assert list_values(coach_client, "/members", "id", search="peggy") == [str(member.id)]
 
 
 def test_search_matches_email(member, coach_client):
