@@ -1,11 +1,14 @@
 import {expect, type Page} from '@playwright/test';
 import {createMember} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   navigateTo,
   openApp,
   pressButton,
   setOffline,
+  stallRequests,
+  stubResponse,
 } from '../support/app';
 import {waitForPlayback} from '../support/player';
 import type {ScreenScenarios} from './ScreenScenario';
@@ -31,6 +34,12 @@ export const playerScenarios: ScreenScenarios = {
     await page.setViewportSize({width: 844, height: 390});
     await expect(page.getByText('Exit full screen')).toBeVisible();
   },
+  async loading(page) {
+    const params = await signInWithSession(page);
+    await stallRequests(page, '/content/*');
+    await navigateTo(page, 'Player', params);
+    await expect(page.getByLabel('Loading the video')).toBeVisible();
+  },
   async offline(page) {
     const params = await signInWithSession(page);
     await setOffline(page, true);
@@ -42,6 +51,12 @@ export const playerScenarios: ScreenScenarios = {
     await failRequests(page, `/content/${params.contentId}`);
     await navigateTo(page, 'Player', params);
     await expect(page.getByText('The video won’t play.')).toBeVisible();
+  },
+  async unavailable(page) {
+    const params = await signInWithSession(page);
+    await stubResponse(page, '/content/*', {code: 'not_found'}, 404);
+    await navigateTo(page, 'Player', params);
+    await expectText(page, 'This video is no longer available');
   },
   async speed(page) {
     await openPlayer(page);
@@ -64,6 +79,15 @@ export const playerScenarios: ScreenScenarios = {
     await pressButton(page, 'Mark done');
     await page.getByRole('radio', {name: '3, Just right'}).click();
     await page.getByRole('radio', {name: '1 out of 10'}).click();
+  },
+  async 'rating-stopped-offline'(page) {
+    await openPlayer(page);
+    await waitForPlayback(page, 1);
+    await pressButton(page, 'Close the player');
+    await pressButton(page, 'Yes, something hurts');
+    await setOffline(page, true);
+    await page.getByRole('radio', {name: '8 out of 10'}).click();
+    await expectText(page, /when you reconnect/);
   },
   async 'rating-severe-pain'(page) {
     await openPlayer(page);

@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {randomUUID} from 'node:crypto';
 import {createMember, seededAccounts, signInToApi} from '../support/accounts';
 import {
   expectText,
@@ -8,7 +9,6 @@ import {
   openTab,
   pressButton,
   setOffline,
-  stallRequests,
   stubResponse,
 } from '../support/app';
 import {
@@ -17,11 +17,17 @@ import {
   getSessions,
   reportEarlierKneePain,
 } from '../support/programme';
+import {createQueryScenarios} from './queryScenarios';
 import type {ScreenScenarios} from './ScreenScenario';
 
 async function openProgramme(page: Page, account = seededAccounts.subscriber) {
   await openApp(page, account);
   await openTab(page, 'Programme');
+}
+
+async function openLoadedProgramme(page: Page) {
+  await openProgramme(page);
+  await expect(getSessionRows(page).first()).toBeVisible();
 }
 
 async function openNextSession(
@@ -36,21 +42,32 @@ async function openNextSession(
   await expectText(page, 'Why this session');
 }
 
+async function openUnknownSession(page: Page) {
+  await openApp(page, seededAccounts.subscriber);
+  await navigateTo(page, 'SessionDetail', {contentId: randomUUID()});
+}
+
 export const programmeScenarios: ScreenScenarios = {
   async home(page) {
     await openApp(page, seededAccounts.subscriber);
     await expectText(page, 'Up next');
   },
-  async 'home-loading'(page) {
-    await stallRequests(page, '/programme');
-    await openApp(page, seededAccounts.subscriber);
-    await expectText(page, 'Loading your programme');
-  },
+  ...createQueryScenarios('home', {
+    open: page => openApp(page, seededAccounts.subscriber),
+    path: '/programme',
+  }),
   async 'home-offline'(page) {
     await openApp(page, seededAccounts.subscriber);
     await expectText(page, 'Up next');
     await setOffline(page, true);
     await expectText(page, 'downloaded tools are still here');
+  },
+  async 'home-empty'(page) {
+    const member = await createMember(page);
+    const programme = await member.callApi('GET', '/programme');
+    await stubResponse(page, '/programme', {...programme, sessions: []});
+    await openApp(page, member);
+    await expectText(page, 'No sessions planned');
   },
   async 'home-week-done'(page) {
     const member = await createMember(page, {profile: {availableDays: [1]}});
@@ -75,14 +92,48 @@ export const programmeScenarios: ScreenScenarios = {
     await openApp(page, member);
     await expectText(page, 'has followed up');
   },
-  async week(page) {
-    await openProgramme(page);
-    await expect(getSessionRows(page).first()).toBeVisible();
+  async 'home-follow-up-worse'(page) {
+    const member = await createMember(page);
+    await reportEarlierKneePain(member);
+    await openApp(page, member);
+    await expectText(page, 'How is the pain');
+    await setOffline(page, true);
+    await pressButton(page, 'Worse');
+    await expectText(page, 'tell your coach when you reconnect');
+  },
+  week: openLoadedProgramme,
+  ...createQueryScenarios('week', {open: openProgramme, path: '/programme'}),
+  async 'week-offline'(page) {
+    await openLoadedProgramme(page);
+    await setOffline(page, true);
+    await expectText(page, 'This is your saved copy');
+  },
+  async 'week-refresh-error'(page) {
+    await openLoadedProgramme(page);
+    await failRequests(page, '/programme');
+    await setOffline(page, true);
+    await expectText(page, 'This is your saved copy');
+    await setOffline(page, false);
+    await expectText(page, 'We couldn’t refresh');
   },
   async 'week-past'(page) {
     await openProgramme(page);
     await pressButton(page, 'Previous week');
     await expectText(page, 'Skipped');
+  },
+  async 'week-past-empty'(page) {
+    const member = await signInToApi(page, seededAccounts.subscriber);
+    const programme = await member.callApi('GET', '/programme');
+    await openLoadedProgramme(page);
+    await stubResponse(page, '/programme', {...programme, sessions: []});
+    await pressButton(page, 'Previous week');
+    await expectText(page, 'A week off');
+  },
+  async 'week-past-error'(page) {
+    await openLoadedProgramme(page);
+    await failRequests(page, '/programme');
+    await pressButton(page, 'Previous week');
+    await expectText(page, 'We couldn’t load that week');
   },
   async 'week-short-with-flag'(page) {
     const member = await createMember(page);
@@ -93,12 +144,16 @@ export const programmeScenarios: ScreenScenarios = {
     await openProgramme(page, member);
     await expectText(page, 'A shorter week');
   },
-  async 'week-error'(page) {
-    await failRequests(page, '/programme');
-    await openProgramme(page);
-    await expectText(page, 'Open my downloaded tools');
-  },
   detail: openNextSession,
+  ...createQueryScenarios('detail', {
+    open: openUnknownSession,
+    path: '/content',
+    loadingText: 'Loading the session',
+  }),
+  async 'detail-unavailable'(page) {
+    await openUnknownSession(page);
+    await expectText(page, 'This session is no longer available');
+  },
   async 'detail-gentler'(page) {
     await openNextSession(page);
     await page.getByRole('radio', {name: 'A bit tired'}).click();

@@ -1,12 +1,18 @@
 import {expect, type Page} from '@playwright/test';
 import {createMember, seededAccounts} from '../support/accounts';
-import {failRequests, navigateTo, openApp, stallRequests} from '../support/app';
+import {expectText, navigateTo, openApp, setOffline} from '../support/app';
 import {runTimer} from '../support/fitnessCheck';
+import {createQueryScenarios} from './queryScenarios';
 import type {ScreenScenarios} from './ScreenScenario';
 
 async function openProgress(page: Page, account = seededAccounts.subscriber) {
   await openApp(page, account);
   await navigateTo(page, 'Progress');
+}
+
+async function openHistory(page: Page) {
+  await openApp(page, seededAccounts.subscriber);
+  await navigateTo(page, 'SessionHistory', {});
 }
 
 async function openCheck(page: Page, ...buttonNames: string[]) {
@@ -32,22 +38,26 @@ export const progressScenarios: ScreenScenarios = {
     await openProgress(page, await createMember(page));
     await expect(page.getByText('Your progress starts here')).toBeVisible();
   },
-  async loading(page) {
-    await stallRequests(page, '/progress');
+  ...createQueryScenarios('charts', {open: openProgress, path: '/progress'}),
+  async 'charts-offline'(page) {
     await openProgress(page);
-    await expect(page.getByText('Your progress')).toBeVisible();
-  },
-  async error(page) {
-    await failRequests(page, '/progress');
-    await openProgress(page);
-    await expect(
-      page.getByText('We couldn’t load your progress'),
-    ).toBeVisible();
+    await expectText(page, 'Active minutes each week');
+    await setOffline(page, true);
+    await expectText(page, 'This is your saved copy');
   },
   async history(page) {
-    await openApp(page, seededAccounts.subscriber);
-    await navigateTo(page, 'SessionHistory', {});
-    await expect(page.getByText(/^Effort/).first()).toBeVisible();
+    await openHistory(page);
+    await expectText(page, /^Effort/);
+  },
+  ...createQueryScenarios('history', {
+    open: openHistory,
+    path: '/session-logs',
+  }),
+  async 'history-offline'(page) {
+    await openHistory(page);
+    await expectText(page, /^Effort/);
+    await setOffline(page, true);
+    await expectText(page, 'This is your saved copy');
   },
   'check-safety': page => openCheck(page),
   'check-chair-stand': page => openCheck(page, 'I’m ready'),

@@ -8,6 +8,7 @@ import {useProgrammeQuery} from '../../hooks/programmeQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import {findSession} from '../../utils/programme';
 import {SessionDetail} from './components/SessionDetail';
+import {SessionSkeleton} from './components/SessionSkeleton';
 
 export function SessionDetailScreen({route}: RootScreenProps<'SessionDetail'>) {
   const {t} = useTranslation('programme');
@@ -41,6 +42,7 @@ export function SessionDetailScreen({route}: RootScreenProps<'SessionDetail'>) {
         <QueryFallback
           query={catalogueQuery}
           errorTitle={t('detail.loadError')}
+          skeleton={<SessionSkeleton />}
         />
       )}
     </ScrollScreen>
