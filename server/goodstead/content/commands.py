@@ -42,6 +42,13 @@ def describe_entry(entry: Entry) -> str:
     return f'{values["kind"]} "{values["title"]}" ({", ".join(filter(None, details))})'
 
 
+def report_existing_entries(entries: list[Entry]) -> None:
+    for entry in entries:
+        click.echo(f'Skipping row {entry.row_number}: "{entry.values["title"]}" already exists.')
+    if entries:
+        click.echo(f"{len(entries)} item(s) already exist and are left unchanged.")
+
+
 def import_entries(entries: list[Entry]) -> list[CellError]:
     errors = []
     with click.progressbar(entries, label="Importing", show_pos=True) as progress_bar:
@@ -83,15 +90,14 @@ def import_manifest(
         manifest = read_manifest(manifest_path)
     except ManifestError as error:
         raise click.ClickException(str(error)) from error
-    for name in manifest.ignored_column_names:
-        click.echo(f"Ignoring the unknown column {name}.", err=True)
+    for column in manifest.ignored_columns:
+        click.echo(f"Ignoring the unknown column {column}.", err=True)
     with click.progressbar(manifest.rows, label="Validating", show_pos=True) as rows:
         entries, errors = service.validate_rows(rows, manifest_path.parent, date_order, time_zone)
     fail_on_errors(errors, "nothing was imported")
 
     new_entries = service.select_new_entries(entries)
-    if existing_count := len(entries) - len(new_entries):
-        click.echo(f"{existing_count} item(s) already exist and are left unchanged.")
+    report_existing_entries([entry for entry in entries if entry not in new_entries])
     if dry_run:
         for entry in new_entries:
             click.echo(describe_entry(entry))

@@ -40,6 +40,7 @@ def manifest_path(tmp_path_factory):
         "poster.jpg": create_image(),
         "captions.srt": SRT_CAPTIONS.encode(),
         "text.txt": b"Drink up.",
+        "empty.txt": b"\n",
     }
     for name, contents in contents_by_name.items():
         (directory / name).write_bytes(contents)
@@ -151,6 +152,46 @@ def test_invalid_cell_is_located_and_prevents_import(run_import, column_name, ce
     assert (result.exit_code, list_items()) == (1, [])
 
 
+@pytest.mark.parametrize(
+    ("cells", "expected_message"),
+    [
+        ({"publish_date": "46401"}, "format the column as dates"),
+        ({"contraindications": "hip and heart"}, "comma-separated list"),
+        ({"contraindications": "none, knee"}, '"none" alone'),
+        ({"equipment": ",".join("abcdefghijk")}, "at most 10 items; got 11"),
+        ({"file": "empty.txt"}, "empty.txt is empty"),
+    ],
+)
+def test_cell_error_names_its_cause(run_import, cells, expected_message):
+    assert expected_message in run_import(build_manifest(ARTICLE_CELLS | cells)).output
+
+
+def test_posture_is_read_by_its_display_name(run_import):
+    run_import(build_manifest(ARTICLE_CELLS | {"posture": "Standing or seated"}))
+
+    assert list_items()[0].posture == "both"
+
+
+def test_plural_contraindications_are_read(run_import):
+    run_import(build_manifest(ARTICLE_CELLS | {"contraindications": "Knees, hips"}))
+
+    assert list_items()[0].contraindications == ["knee", "hip"]
+
+
+def test_combining_accent_is_composed(run_import):
+    run_import(build_manifest(ARTICLE_CELLS | {"title": "Cafe\u0301"}))
+
+    assert list_items()[0].title == "Caf\u00e9"
+
+
+def test_skipped_row_is_named(run_import):
+    run_import(build_manifest(ARTICLE_CELLS))
+
+    result = run_import(build_manifest(ARTICLE_CELLS | {"title": "Tea"}, ARTICLE_CELLS))
+
+    assert 'Skipping row 3: "Water" already exists.' in result.output
+
+
 def test_every_error_is_reported(run_import):
     rows = [VIDEO_CELLS | {"level": "hard", "floor_work": ""}, ARTICLE_CELLS | {"new": "soon"}]
 
@@ -175,12 +216,21 @@ def test_transcoding_failure_is_reported_and_other_rows_are_imported(run_import)
     [
         "\ufeffkind,title,file,space\r\narticle,Café,text.txt,health\r\n",
         "kind;title;file;space\narticle;Café;text.txt;health\n",
+        '"kind";"title";"file";"space"\n"article";"Café";"text.txt";"health"\n',
         "kind\ttitle\tfile\tspace\narticle\tCafé\ttext.txt\thealth\n",
         "KIND, Title ,File,Space\nArticle, Café ,text.txt,HEALTH\n",
         "Catalogue, 2027;;;\n\nkind;title;file;space\n;;;\narticle;Café;text.txt;health\n\n",
         "space,file,title,kind,notes,\nhealth,text.txt,Café,article,Ask Sam,\n",
     ],
-    ids=["bom", "semicolons", "tabs", "letter-case", "title-and-blank-rows", "other-columns"],
+    ids=[
+        "bom",
+        "semicolons",
+        "quoted-semicolons",
+        "tabs",
+        "letter-case",
+        "title-and-blank-rows",
+        "other-columns",
+    ],
 )
 def test_spreadsheet_variants_are_read(run_import, text):
     run_import(text)
@@ -197,7 +247,8 @@ def test_row_number_counts_title_and_blank_rows(run_import):
 @pytest.mark.parametrize(
     ("text", "expected_message"),
     [
-        ("", "no header row"),
+        ("", "the manifest is empty"),
+        ("Catalogue\nkind;name;file\n", "missing: title\n"),
         ("kind,title,file\n", "no rows"),
         ("kind,title,file,Title\n", "column title appears more than once"),
         ("kind,title,file,publish_dat\n", "did you mean publish_date?"),
@@ -206,6 +257,33 @@ def test_row_number_counts_title_and_blank_rows(run_import):
 )
 def test_malformed_manifest_is_explained(run_import, text, expected_message):
     assert expected_message in run_import(text).output
+
+
+def test_unclosed_quotation_mark_does_not_drop_later_rows(run_import):
+    result = run_import(
+        "kind,title,file,space,notes\n"
+        'article,Water,text.txt,health,"Ask Sam\n'
+        "article,Tea,text.txt,health,\n"
+    )
+
+    assert "row 2 has a quotation mark that is not closed" in result.output
+    assert list_items() == []
+
+
+def test_unquoted_list_does_not_drop_a_contraindication(run_import):
+    result = run_import(
+        "kind,title,file,discipline,level,floor_work,posture,contraindications,notes\n"
+        "video,Salsa,video.mp4,cardio,beginner,no,standing,hip, heart,\n"
+    )
+
+    assert "row 2 has 10 cells, and the header has 9" in result.output
+    assert list_items() == []
+
+
+def test_unnamed_column_with_values_is_reported(run_import):
+    result = run_import("kind,title,file,space,,\narticle,Water,text.txt,health,,draft\n")
+
+    assert result.stderr == "Ignoring the unknown column number 6.\n"
 
 
 def test_other_encoding_is_explained(run_import):
@@ -222,6 +300,8 @@ def test_other_encoding_is_explained(run_import):
         ("2/13/27", []),
         ("13 February 2027", []),
         ("Feb 13, 2027", []),
+        ("13th February 2027", []),
+        ("Saturday, 13 February 2027", []),
         ("13.02.2027 01:00", ["--time-zone", "Europe/Paris"]),
     ],
 )
@@ -229,6 +309,13 @@ def test_unambiguous_date_is_read(run_import, cell, options):
     run_import(build_manifest(ARTICLE_CELLS | {"publish_date": cell}), *options)
 
     assert list_items()[0].published_at == datetime(2027, 2, 13, tzinfo=UTC)
+
+
+@pytest.mark.parametrize("cell", ["1 Sept 2027", "01-Sept-27", "1st September 2027"])
+def test_september_is_read_in_each_spelling(run_import, cell):
+    run_import(build_manifest(ARTICLE_CELLS | {"publish_date": cell}))
+
+    assert list_items()[0].published_at == datetime(2027, 9, 1, tzinfo=UTC)
 
 
 def test_ambiguous_date_is_named(run_import):

@@ -25,9 +25,12 @@ def resolve_path(base_directory: Path, text: str) -> Path:
 
 def read_text_file(path: Path) -> str:
     try:
-        return path.read_text(encoding="utf-8-sig")
+        text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:
         raise ValueError(f"{path} must be plain text encoded as UTF-8") from error
+    if not text.strip():
+        raise ValueError(f"{path} is empty")
+    return text
 
 
 def read_captions_file(path: Path) -> str:

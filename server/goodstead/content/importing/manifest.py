@@ -27,7 +27,7 @@ COLUMN_NAMES = (
     "captions",
     "transcript",
 )
-REQUIRED_COLUMN_NAMES = {"kind", "title", "file"}
+REQUIRED_COLUMN_NAMES = ["kind", "title", "file"]
 DELIMITERS = ",;\t"
 
 
@@ -55,7 +55,7 @@ class Row:
 @dataclass(frozen=True)
 class Manifest:
     rows: list[Row]
-    ignored_column_names: list[str]
+    ignored_columns: list[str]
 
 
 def normalise_name(text: str) -> str:
@@ -63,15 +63,32 @@ def normalise_name(text: str) -> str:
     return "_".join(re.findall(r"[^\W_]+", text.casefold()))
 
 
-def find_header(text: str) -> tuple[int, list[list[str]]]:
-    """Return the header's index, and the records split by the delimiter that the header uses."""
+def read_records(text: str, delimiter: str, *, strict: bool) -> list[list[str]]:
+    reader = csv.reader(
+        io.StringIO(text), delimiter=delimiter, skipinitialspace=True, strict=strict
+    )
+    records: list[list[str]] = []
+    try:
+        for record in reader:
+            records.append([cell.strip() for cell in record])
+    except csv.Error as error:
+        message = "has a quotation mark that is not closed, or text after a closing one"
+        raise ManifestError(f"row {len(records) + 1} {message} ({error})") from error
+    return records
+
+
+def find_header(text: str) -> tuple[int, str]:
+    """Return the header's index and the delimiter that it uses."""
+    fewest_missing_names = REQUIRED_COLUMN_NAMES
     for delimiter in DELIMITERS:
-        reader = csv.reader(io.StringIO(text), delimiter=delimiter, skipinitialspace=True)
-        records = [[cell.strip() for cell in record] for record in reader]
-        for index, record in enumerate(records):
-            if set(map(normalise_name, record)) >= REQUIRED_COLUMN_NAMES:
-                return index, records
-    raise ManifestError("no header row has the columns kind, title and file")
+        for index, record in enumerate(read_records(text, delimiter, strict=False)):
+            names = set(map(normalise_name, record))
+            missing_names = [name for name in REQUIRED_COLUMN_NAMES if name not in names]
+            if not missing_names:
+                return index, delimiter
+            fewest_missing_names = min(fewest_missing_names, missing_names, key=len)
+    message = "no header row has the columns kind, title and file"
+    raise ManifestError(f"{message}; missing: {', '.join(fewest_missing_names)}")
 
 
 def check_header(header: list[str], row_number: int) -> None:
@@ -85,24 +102,40 @@ def check_header(header: list[str], row_number: int) -> None:
             raise ManifestError(f"row {row_number}: {message}")
 
 
+def list_ignored_columns(header: list[str], records: list[list[str]]) -> list[str]:
+    """Return the unknown names, and the numbers of unnamed columns that hold values."""
+    filled_indexes = {index for record in records for index, cell in enumerate(record) if cell}
+    return [
+        name or f"number {index + 1}"
+        for index, name in enumerate(header)
+        if name not in COLUMN_NAMES and (name or index in filled_indexes)
+    ]
+
+
 def read_manifest(path: Path) -> Manifest:
     try:
-        header_index, records = find_header(path.read_text(encoding="utf-8-sig"))
+        text = path.read_text(encoding="utf-8-sig")
     except UnicodeDecodeError as error:
         raise ManifestError('the manifest is not UTF-8; save it as "CSV UTF-8"') from error
-    except csv.Error as error:
-        raise ManifestError(f"the manifest is not valid CSV: {error}") from error
-    header = [normalise_name(cell) for cell in records[header_index]]
+    if not text.strip():
+        raise ManifestError("the manifest is empty")
+    header_index, delimiter = find_header(text)
+    # Unless the reader is strict, an unclosed quotation mark merges later rows into one cell.
+    header_record, *records = read_records(text, delimiter, strict=True)[header_index:]
+    header = [normalise_name(cell) for cell in header_record]
     check_header(header, header_index + 1)
 
     rows = []
-    for number, record in enumerate(records[header_index + 1 :], start=header_index + 2):
-        if any(record[len(header) :]):
+    for number, record in enumerate(records, start=header_index + 2):
+        if not any(record) or record == header_record:
+            continue
+        # Even a blank extra cell can mean that an unquoted delimiter has shifted the values.
+        if len(record) > len(header):
             message = f"has {len(record)} cells, and the header has {len(header)}"
-            raise ManifestError(f"row {number} {message}; quote text that contains the delimiter")
-        if any(record) and record != records[header_index]:
-            cells = dict.fromkeys(COLUMN_NAMES, "") | dict(zip(header, record, strict=False))
-            rows.append(Row(number, cells))
+            advice = f"quote text that contains {delimiter!r}, or delete the extra cells"
+            raise ManifestError(f"row {number} {message}; {advice}")
+        cells = dict.fromkeys(COLUMN_NAMES, "") | dict(zip(header, record, strict=False))
+        rows.append(Row(number, cells))
     if not rows:
         raise ManifestError("the manifest has no rows below its header")
-    return Manifest(rows, [name for name in header if name and name not in COLUMN_NAMES])
+    return Manifest(rows, list_ignored_columns(header, records))

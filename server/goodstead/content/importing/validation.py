@@ -66,16 +66,16 @@ def create_parsers(kind: ContentKind, options: ParsingOptions) -> dict[str, Pars
         return files.check_media_file(MEDIA_KINDS[kind], resolve_path(text))
 
     return {
-        "title": lambda text: " ".join(text.split()),
+        "title": cells.parse_text,
         "file": parse_text_file if kind is ContentKind.ARTICLE else parse_media_file,
-        "summary": lambda text: " ".join(text.split()),
+        "summary": cells.parse_text,
         "discipline": lambda text: cells.parse_choice(text, disciplines, disciplines),
         "space": lambda text: cells.parse_choice(text, spaces, spaces),
         "level": lambda text: cells.parse_choice(text, Level),
         "contraindications": cells.parse_contraindications,
         "floor_work": parse_floor_work,
-        "posture": lambda text: cells.parse_choice(text, Posture),
-        "equipment": cells.parse_list,
+        "posture": lambda text: cells.parse_choice(text, Posture, cells.POSTURE_NAMES),
+        "equipment": cells.parse_equipment,
         "premium": cells.parse_boolean,
         "new": cells.parse_boolean,
         "publish_date": lambda text: cells.parse_date(text, options.date_order, options.time_zone),
