@@ -2,6 +2,7 @@
 
 import re
 from datetime import datetime
+from typing import Any
 
 import requests
 from google.auth.credentials import Credentials
@@ -29,6 +30,20 @@ ACTIVE_STATES = {
 INVALID_TOKEN_STATUSES = {400, 404, 410}
 
 
+def parse_time(text: str | None) -> datetime | None:
+    return datetime.fromisoformat(text) if text else None
+
+
+def get_account_id(purchase: dict[str, Any]) -> str | None:
+    """A resubscription in the Play Store names only the account of the expired subscription."""
+    context = purchase.get("outOfAppPurchaseContext", {})
+    expired_identifiers = context.get("expiredExternalAccountIdentifiers", {})
+    identifiers: dict[str, str] = expired_identifiers | purchase.get(
+        "externalAccountIdentifiers", {}
+    )
+    return identifiers.get("obfuscatedExternalAccountId")
+
+
 class GooglePlayVerifier:
     """A receipt and a reference are both the purchase token."""
 
@@ -45,14 +60,14 @@ class GooglePlayVerifier:
         purchase = self._send_request("GET", f"subscriptionsv2/tokens/{reference}").json()
         # A deferred change of plan adds a second item, which has no expiry time until it starts.
         item = max(purchase["lineItems"], key=lambda item: item.get("expiryTime", ""))
-        identifiers = purchase.get("externalAccountIdentifiers", {})
         return PurchaseStatus(
             reference=reference,
             product_id=item["productId"],
-            account_id=identifiers.get("obfuscatedExternalAccountId"),
+            account_id=get_account_id(purchase),
             active=purchase["subscriptionState"] in ACTIVE_STATES,
-            expires_at=datetime.fromisoformat(item["expiryTime"]) if "expiryTime" in item else None,
+            expires_at=parse_time(item.get("expiryTime")),
             will_renew=item.get("autoRenewingPlan", {}).get("autoRenewEnabled", False),
+            resumes_at=parse_time(purchase.get("pausedStateContext", {}).get("autoResumeTime")),
             replaced_reference=purchase.get("linkedPurchaseToken"),
             needs_acknowledgement=(
                 purchase.get("acknowledgementState") == "ACKNOWLEDGEMENT_STATE_PENDING"

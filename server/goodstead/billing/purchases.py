@@ -34,16 +34,16 @@ class PurchaseOwnerError(ApiError):
         super().__init__(409, "purchase_owner_mismatch", "purchase belongs to another account")
 
 
-def get_next_verification_time(expires_at: datetime | None) -> datetime | None:
-    """Verify daily and at the expiry, then at doubling intervals while a renewal can arrive."""
+def get_next_verification_time(renews_at: datetime | None) -> datetime | None:
+    """Verify daily and at `renews_at`, then at doubling intervals while a renewal can arrive."""
     now = get_current_time()
-    if expires_at is None:
+    if renews_at is None:
         return now + MAX_VERIFICATION_INTERVAL
-    if expires_at > now:
-        return min(expires_at, now + MAX_VERIFICATION_INTERVAL)
-    if now - expires_at > RENEWAL_RETRY_PERIOD:
+    if renews_at > now:
+        return min(renews_at, now + MAX_VERIFICATION_INTERVAL)
+    if now - renews_at > RENEWAL_RETRY_PERIOD:
         return None
-    return now + min(max(now - expires_at, MIN_VERIFICATION_INTERVAL), MAX_VERIFICATION_INTERVAL)
+    return now + min(max(now - renews_at, MIN_VERIFICATION_INTERVAL), MAX_VERIFICATION_INTERVAL)
 
 
 def names_other_account(status: PurchaseStatus, user_id: uuid.UUID) -> bool:
@@ -58,7 +58,7 @@ def save_purchase(user_id: uuid.UUID, store: Store, status: PurchaseStatus) -> N
         "active": status.active,
         "expires_at": status.expires_at,
         "will_renew": status.will_renew,
-        "next_verification_at": get_next_verification_time(status.expires_at),
+        "next_verification_at": get_next_verification_time(status.resumes_at or status.expires_at),
     }
     is_claimable = Purchase.user_id == user_id
     if not names_other_account(status, user_id) and status.account_id is not None:

@@ -22,13 +22,15 @@ class PurchaseStatus:
     # Identifies the subscription within its store, and stays the same across renewals.
     reference: str
     product_id: str
-    # The user id that the app passed to the store. None for a purchase made outside the app.
+    # The user id that the app passed to the store. None if the store names no account.
     account_id: str | None
     # Whether the store grants access until expires_at, which includes any grace period.
     active: bool
     # None while the first payment is pending.
     expires_at: datetime | None
     will_renew: bool
+    # The end of a pause, which can be more than 60 days after expires_at.
+    resumes_at: datetime | None = None
     replaced_reference: str | None = None
     needs_acknowledgement: bool = False
 

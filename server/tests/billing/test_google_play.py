@@ -14,13 +14,26 @@ def test_paid_state_grants_entitlement(google_play, member, member_client, state
 
 @pytest.mark.parametrize(
     ("state", "day_count"),
-    [("PENDING", None), ("PAUSED", 30), ("ON_HOLD", 30), ("EXPIRED", 30), ("CANCELED", -1)],
+    [
+        ("PENDING", None),
+        ("PENDING_PURCHASE_CANCELED", None),
+        ("PAUSED", 30),
+        ("ON_HOLD", 30),
+        ("EXPIRED", 30),
+        ("CANCELED", -1),
+    ],
 )
 def test_unpaid_state_is_rejected(google_play, member, member_client, state, day_count):
     token = google_play.create_purchase(member, state=state, day_count=day_count)
 
     assert get_error(sync_play_token(member_client, token)) == (422, "purchase_inactive")
     assert not is_entitled(member_client)
+
+
+def test_licence_tester_purchase_grants_entitlement(google_play, member, member_client):
+    sync_play_token(member_client, google_play.create_purchase(member, testPurchase={}))
+
+    assert is_entitled(member_client)
 
 
 def test_unknown_token_is_rejected(member_client):
@@ -35,6 +48,24 @@ def test_malformed_token_is_not_sent_to_the_store(google_play, member_client, to
 
 def test_purchase_of_another_account_is_rejected(google_play, member_client):
     token = google_play.create_purchase(create_member())
+
+    assert get_error(sync_play_token(member_client, token)) == (409, "purchase_owner_mismatch")
+
+
+def create_resubscription(google_play, user):
+    """Return the token of a purchase in the Play Store, after `user`'s subscription expired."""
+    context = {"expiredExternalAccountIdentifiers": {"obfuscatedExternalAccountId": str(user.id)}}
+    return google_play.create_purchase(None, outOfAppPurchaseContext=context)
+
+
+def test_resubscription_grants_entitlement_to_previous_account(google_play, member, member_client):
+    sync_play_token(member_client, create_resubscription(google_play, member))
+
+    assert is_entitled(member_client)
+
+
+def test_resubscription_of_another_account_is_rejected(google_play, member_client):
+    token = create_resubscription(google_play, create_member())
 
     assert get_error(sync_play_token(member_client, token)) == (409, "purchase_owner_mismatch")
 

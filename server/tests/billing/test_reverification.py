@@ -7,6 +7,7 @@ from goodstead.billing.tasks import verify_due_purchases
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
 from tests.billing.api_calls import sync_play_token, sync_receipt
+from tests.billing.store_servers import add_days
 from tests.factories import create_member
 
 
@@ -84,6 +85,22 @@ def test_verification_ends_60_days_after_the_expiry(google_play, token, run_task
     run_task_after(days=2)
 
     assert google_play.request_count == 0
+
+
+def test_resumption_is_found_after_a_pause_of_90_days(
+    google_play, member, member_client, run_task_after
+):
+    context = {"autoResumeTime": add_days(90).isoformat()}
+    token = google_play.create_purchase(
+        member, state="PAUSED", day_count=0, pausedStateContext=context
+    )
+    sync_play_token(member_client, token)
+    run_task_after(days=89)
+    google_play.set_state(token, "ACTIVE", 31)
+
+    run_task_after(days=1)
+
+    assert has_active_entitlement(member.id)
 
 
 @pytest.mark.parametrize("status", [404, 503])
