@@ -66,6 +66,18 @@ export const accountScenarios: ScreenScenarios = {
     await openSignedOut(page, 'Registration');
     await expectText(page, 'Create my account');
   },
+  async 'registration-rate-limit'(page) {
+    await page.route('**/api/auth/register', route =>
+      route.fulfill({status: 429, json: {code: 'too_many_requests'}}),
+    );
+    await openSignedOut(page, 'Registration');
+    await page.getByRole('textbox', {name: 'Your name'}).fill('Margaret Ellis');
+    await page.getByRole('textbox', {name: 'Email address'}).fill(EMAIL);
+    await page.getByRole('textbox', {name: 'Password'}).fill('a password');
+    await page.getByRole('checkbox', {name: 'I agree'}).click();
+    await pressButton(page, 'Create my account');
+    await expectText(page, 'Lots of people have just joined');
+  },
   async 'forgotten-password'(page) {
     await openSignedOut(page, 'ForgottenPassword', {email: EMAIL});
     await expectText(page, 'Email me a code');

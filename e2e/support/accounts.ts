@@ -1,5 +1,5 @@
 import {expect, type Page} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import testAccounts from '../../dev/testAccounts.json';
 
 /** Seeded accounts are shared by parallel tests: a test that changes data creates its own member. */
@@ -16,11 +16,19 @@ const DEFAULT_PROFILE = {
   healthConsent: true,
 };
 
+/** Returns an address in the IPv6 documentation range. */
+function createRandomIpAddress() {
+  const groups = Array.from({length: 4}, () => randomBytes(2).toString('hex'));
+  return `2001:db8::${groups.join(':')}`;
+}
+
 function createApiCaller(page: Page, accessToken?: string) {
+  const headers = {
+    // The server limits registrations per IP address, and a run exceeds one address's limit.
+    'X-Forwarded-For': createRandomIpAddress(),
+    ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+  };
   return async (method: string, path: string, data?: object) => {
-    const headers = accessToken
-      ? {Authorization: `Bearer ${accessToken}`}
-      : undefined;
     const response = await page.request.fetch(`/api${path}`, {
       method,
       data,

@@ -27,4 +27,6 @@ def load_dev_config(database_name: str | None = None) -> Config:
         operator_name="Example Health Ltd",
         operator_email="support@example.com",
         redis_namespace=name,
+        # The end-to-end tests register each member from its own X-Forwarded-For address.
+        proxy_count=1,
     )

@@ -1,4 +1,4 @@
-"""Limits on guessing passwords and on sending reset codes."""
+"""Limits on creating accounts, guessing passwords and sending reset codes."""
 
 from flask import Response, request
 from marshmallow import EXCLUDE, ValidationError
@@ -11,6 +11,8 @@ from goodstead.extensions import limiter
 ACCOUNT_LIMIT = "10 per 15 minutes"
 # Wider, because a household or a mobile network shares one IP address.
 IP_ADDRESS_LIMIT = "100 per 15 minutes"
+# Allows a care home or a class to register together on one Wi-Fi network.
+REGISTRATION_LIMIT = "100 per hour"
 
 
 def get_email_key() -> str:
@@ -27,6 +29,11 @@ def is_failure(response: Response) -> bool:
     return 400 <= response.status_code < 500 and response.status_code != 429
 
 
+# Without deduct_when, a request is counted before it runs, so concurrent ones cannot overshoot.
+limit_registrations_per_ip_address = limiter.limit(
+    REGISTRATION_LIMIT,
+    error_message=f"registrations from one IP address exceed {REGISTRATION_LIMIT}",
+)
 limit_requests_per_email = limiter.limit(
     ACCOUNT_LIMIT,
     key_func=get_email_key,

@@ -103,7 +103,14 @@ export function RegistrationScreen({
           />
         </View>
       </View>
-      <RequestError error={registration.error} ignoredCodes={['email_taken']} />
+      {hasErrorCode(registration.error, 'too_many_requests') ? (
+        <FieldError message={t('errors.tooManyRegistrations')} />
+      ) : (
+        <RequestError
+          error={registration.error}
+          ignoredCodes={['email_taken']}
+        />
+      )}
       <Button
         label={t('registration.action')}
         isBusy={registration.isPending}

@@ -81,6 +81,20 @@ describe('registration', () => {
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
   });
 
+  test('explains the rate limit and keeps the input', async () => {
+    apiMock
+      .onPost('/auth/register')
+      .reply(429, createErrorBody('too_many_requests'));
+    await fillForm();
+
+    await pressButton('Create my account');
+
+    expect(
+      await screen.findByText(/just joined from this internet connection/),
+    ).toBeVisible();
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
+  });
+
   test('opens the terms in the browser', async () => {
     jest.mocked(Linking.openURL).mockResolvedValue(undefined);
     await pressButton('Create an account');

@@ -18,7 +18,7 @@ blueprint = Blueprint("auth", __name__)
 
 
 @blueprint.post("/auth/register")
-@rate_limits.limit_failures_per_ip_address
+@rate_limits.limit_registrations_per_ip_address
 @blueprint.doc(security=[])
 @blueprint.arguments(RegistrationSchema)
 @blueprint.response(201, AuthSessionSchema)
