@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {FormProvider, useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {type TextInput, View} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
@@ -8,14 +8,13 @@ import {Button} from '../../components/Button';
 import {CheckboxRow} from '../../components/CheckboxRow';
 import {FieldError} from '../../components/FieldError';
 import {DisplayNameField} from '../../components/DisplayNameField';
-import {PasswordField} from '../../components/PasswordField';
 import {RequestError} from '../../components/RequestError';
 import {useRegistrationMutation} from '../../hooks/authQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {openLegalPage} from '../../utils/legalPages';
 import {AuthLayout} from './components/AuthLayout';
-import {EmailField} from './components/EmailField';
+import {CredentialFields} from './components/CredentialFields';
 
 export function RegistrationScreen({
   navigation,
@@ -23,12 +22,10 @@ export function RegistrationScreen({
   const {t} = useTranslation('auth');
   const registration = useRegistrationMutation();
   const emailRef = useRef<TextInput>(null);
-  const passwordRef = useRef<TextInput>(null);
-  const {control, getValues, handleSubmit, setError} = useForm<
-    Schemas['Registration']
-  >({
+  const form = useForm<Schemas['Registration']>({
     defaultValues: {displayName: '', email: '', password: ''},
   });
+  const {control, getValues, handleSubmit, setError} = form;
   const terms = useController({
     control,
     name: 'termsAccepted',
@@ -66,21 +63,9 @@ export function RegistrationScreen({
         returnKeyType="next"
         onSubmitEditing={() => emailRef.current?.focus()}
       />
-      <EmailField
-        control={control}
-        name="email"
-        inputRef={emailRef}
-        returnKeyType="next"
-        onSubmitEditing={() => passwordRef.current?.focus()}
-      />
-      <PasswordField
-        isNew
-        control={control}
-        name="password"
-        inputRef={passwordRef}
-        label={t('fields.password')}
-        returnKeyType="done"
-      />
+      <FormProvider {...form}>
+        <CredentialFields isNewAccount emailRef={emailRef} />
+      </FormProvider>
       <View className="gap-1.5">
         <CheckboxRow
           label={t('registration.acceptTerms')}

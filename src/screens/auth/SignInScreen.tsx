@@ -1,26 +1,23 @@
-import {useRef} from 'react';
-import {useForm} from 'react-hook-form';
+import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
 import {hasErrorCode} from '../../api/errors';
 import {Button} from '../../components/Button';
-import {PasswordField} from '../../components/PasswordField';
 import {RequestError} from '../../components/RequestError';
 import {useSignInMutation} from '../../hooks/authQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/store';
 import {AuthLayout} from './components/AuthLayout';
-import {EmailField} from './components/EmailField';
+import {CredentialFields} from './components/CredentialFields';
 import {KeepAccountDialog} from './components/KeepAccountDialog';
 
 export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>) {
   const {t} = useTranslation('auth');
   const hasUnsentWrites = useAppSelector(state => state.outbox.length > 0);
   const signIn = useSignInMutation();
-  const passwordRef = useRef<TextInput>(null);
-  const {control, getValues, handleSubmit} = useForm({
+  const form = useForm({
     defaultValues: {email: route.params?.email ?? '', password: ''},
   });
+  const {getValues, handleSubmit} = form;
   const submitForm = handleSubmit(credentials => signIn.mutate(credentials));
 
   return (
@@ -39,20 +36,9 @@ export function SignInScreen({navigation, route}: RootScreenProps<'SignIn'>) {
           />
         ),
       }}>
-      <EmailField
-        control={control}
-        name="email"
-        returnKeyType="next"
-        onSubmitEditing={() => passwordRef.current?.focus()}
-      />
-      <PasswordField
-        control={control}
-        name="password"
-        inputRef={passwordRef}
-        label={t('fields.password')}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <FormProvider {...form}>
+        <CredentialFields onSubmit={submitForm} />
+      </FormProvider>
       <RequestError error={signIn.error} ignoredCodes={['deletion_pending']} />
       <Button
         label={t('signIn.action')}

@@ -11,6 +11,7 @@ import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {OptionSheet} from '../../components/OptionSheet';
 import {Screen} from '../../components/Screen';
+import {ScreenTitle} from '../../components/ScreenTitle';
 import {Text} from '../../components/Text';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useTextScaleChoice} from '../../hooks/useTextScaleChoice';
@@ -60,11 +61,11 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
           />
         </View>
         <View className="gap-2 rounded-t-hero bg-surface pb-4 pl-5 pr-3 pt-6">
-          <Text
+          <ScreenTitle
             variant={isLargeText ? 'title' : 'display'}
             style={styles.title}>
             {t('welcome.title')}
-          </Text>
+          </ScreenTitle>
           <Text color="textSecondary">{t('welcome.subtitle')}</Text>
           <View className="gap-2 pt-2">
             {BENEFITS.map(({key, icon}) => (

@@ -21,7 +21,19 @@ function findFirstQuestion() {
   return screen.findByText('How old are you?');
 }
 
-beforeEach(() => renderApp({user: null}));
+let services: Awaited<ReturnType<typeof renderApp>>;
+
+beforeEach(async () => {
+  services = await renderApp({user: null});
+});
+
+test('Welcome moves the screen reader to its title', async () => {
+  await waitFor(() =>
+    expect(
+      services.screenReader.moveFocus.mock.lastCall?.[0].props.children,
+    ).toBe('Stronger and steadier, at your own pace'),
+  );
+});
 
 test('Welcome changes the text size', async () => {
   await pressButton('Text size');
