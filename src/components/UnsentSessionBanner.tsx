@@ -3,13 +3,14 @@ import {useOutbox, useOutboxEntries} from '../hooks/useOutbox';
 import {Button} from './Button';
 import {NoticeBanner} from './NoticeBanner';
 
-/** Shows that the server refused a session log, a report of feeling unwell or a check result. */
+/** Shows that the server refused a session log, a report of feeling unwell, a next-day answer or a check result. */
 export function UnsentSessionBanner() {
   const {t} = useTranslation(['player', 'common']);
   const {retry, discard} = useOutbox('saveSessionLog');
   const refusedEntries = [
     ...useOutboxEntries('saveSessionLog'),
     ...useOutboxEntries('reportUnwell'),
+    ...useOutboxEntries('answerFollowUp'),
     ...useOutboxEntries('saveFitnessTestResult'),
   ].filter(entry => entry.errorCode !== null);
 
