@@ -16,14 +16,14 @@ export function ArtworkTile({
   onPress,
   children,
 }: PropsWithChildren<ArtworkTileProps>) {
-  const {isLargeText, textScale} = useTheme();
+  const {isLargeText, isLargestText} = useTheme();
   if (isLargeText) {
     return (
       <Card
         padding="compact"
         onPress={onPress}
         className="min-h-20 flex-row items-center gap-3">
-        {textScale < 1.6 && (
+        {!isLargestText && (
           <Image
             aria-hidden
             source={artwork}

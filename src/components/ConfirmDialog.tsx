@@ -39,6 +39,7 @@ export function ConfirmDialog({
       onClose={onCancel}
       footer={
         <>
+          <FieldError message={error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -54,7 +55,6 @@ export function ConfirmDialog({
       }>
       <Text color="textSecondary">{message}</Text>
       {children}
-      <FieldError message={error} />
     </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import {SceneImage} from './SceneImage';
 import {Text} from './Text';
 
 interface EmptyStateProps {
-  scene: SceneName;
+  scene?: SceneName;
   title: string;
   message?: string;
 }
@@ -18,11 +18,20 @@ export function EmptyState({
   message,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
-  const {isLargeText} = useTheme();
+  const {isLargeText, isExtraLargeText, isLargestText} = useTheme();
+  // The picture shrinks as the text grows, to keep the buttons in view.
+  const largeTextHeight = isExtraLargeText ? 80 : 130;
   return (
-    <View className="gap-2 px-1 py-3">
-      <SceneImage scene={scene} height={isLargeText ? 130 : 180} />
-      <Text variant="heading" className="pt-3 text-center">
+    <View className={`gap-2 px-1 ${isExtraLargeText ? '' : 'py-3'}`}>
+      {scene && !isLargestText && (
+        <View className="pb-3">
+          <SceneImage
+            scene={scene}
+            height={isLargeText ? largeTextHeight : 180}
+          />
+        </View>
+      )}
+      <Text variant="heading" className="text-center">
         {title}
       </Text>
       {message && (

@@ -11,7 +11,7 @@ export function FieldError({message}: {message?: string | null}) {
   }
   return (
     <View role="alert" className="flex-row gap-2">
-      <Icon icon={CircleAlert} color="danger" size={22} />
+      <Icon icon={CircleAlert} color="danger" size={22} alignWith="label" />
       <Text variant="label" weight="medium" color="danger" className="flex-1">
         {message}
       </Text>

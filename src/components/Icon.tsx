@@ -1,6 +1,7 @@
 import type House from 'lucide-react-native/icons/house';
 import {View} from 'react-native';
 import type {ColorName} from '../themes/colors';
+import {getTextStyle, type TextVariant} from '../themes/typography';
 import {useTheme} from '../themes/useTheme';
 
 export type IconComponent = typeof House;
@@ -11,6 +12,8 @@ interface IconProps {
   size?: number;
   strokeWidth?: number;
   isFilled?: boolean;
+  /** Centres the icon on the first line of the text of this variant beside it. */
+  alignWith?: TextVariant;
 }
 
 /** A decorative Lucide icon; the text or control around it carries the label. */
@@ -20,10 +23,15 @@ export function Icon({
   size = 24,
   strokeWidth = 2,
   isFilled = false,
+  alignWith,
 }: IconProps) {
-  const {colors} = useTheme();
+  const {colors, textScale} = useTheme();
+  const alignmentStyle = alignWith && {
+    height: getTextStyle(alignWith, textScale).lineHeight,
+    justifyContent: 'center' as const,
+  };
   return (
-    <View aria-hidden>
+    <View aria-hidden style={alignmentStyle}>
       <Glyph
         color={colors[color]}
         fill={isFilled ? colors[color] : 'none'}

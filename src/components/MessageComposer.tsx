@@ -30,7 +30,7 @@ export function MessageComposer({
   onSend,
 }: MessageComposerProps) {
   const {t} = useTranslation('chat');
-  const {isLargeText} = useTheme();
+  const {isLargeText, isLargestText} = useTheme();
   const bottomInset = useBottomInset();
   const isTooLong = countCharacters(value) > limit.maxLength;
 
@@ -54,7 +54,7 @@ export function MessageComposer({
             isPill
             multiline
             label={label}
-            placeholder={label}
+            placeholder={isLargestText ? t('composer.shortPlaceholder') : label}
             value={value}
             onChangeText={onChangeText}
             style={{maxHeight: MAX_INPUT_HEIGHT}}

@@ -49,13 +49,17 @@ export function NoticeBanner({
   message,
   children,
 }: PropsWithChildren<NoticeBannerProps>) {
-  const {textScale} = useTheme();
+  const {isLargestText} = useTheme();
   const {className, icon: defaultIcon, iconColor} = tones[tone];
   const color = tone === 'offline' ? 'onInverse' : 'textPrimary';
   return (
     <View
-      className={`gap-3 rounded-field px-4 py-3 ${textScale < 1.6 ? 'flex-row' : ''} ${className}`}>
-      <Icon icon={icon ?? defaultIcon} color={iconColor} />
+      className={`gap-3 rounded-field px-4 py-3 ${isLargestText ? '' : 'flex-row'} ${className}`}>
+      <Icon
+        icon={icon ?? defaultIcon}
+        color={iconColor}
+        alignWith={isLargestText ? undefined : 'bodyStrong'}
+      />
       <View className="shrink grow gap-1">
         {title && (
           <Text variant="button" color={color}>

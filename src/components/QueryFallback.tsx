@@ -23,6 +23,8 @@ interface QueryFallbackProps {
   /** For example, "We couldn't load your programme". */
   errorTitle: string;
   skeleton?: ReactNode;
+  /** Omits the picture, for one section of a screen that has other content. */
+  isSection?: boolean;
 }
 
 /** The loading, offline or error state of a query without data. `children` are further actions. */
@@ -30,6 +32,7 @@ export function QueryFallback({
   query,
   errorTitle,
   skeleton = <SkeletonRows />,
+  isSection = false,
   children,
 }: PropsWithChildren<QueryFallbackProps>) {
   const {t} = useTranslation();
@@ -40,7 +43,7 @@ export function QueryFallback({
     return (
       <Card>
         <EmptyState
-          scene="offline"
+          scene={isSection ? undefined : 'offline'}
           title={t('offline.title')}
           message={t('offline.noSavedCopy')}>
           {children}
@@ -56,7 +59,10 @@ export function QueryFallback({
     : t('loadError.message');
   return (
     <Card>
-      <EmptyState scene="error" title={errorTitle} message={message}>
+      <EmptyState
+        scene={isSection ? undefined : 'error'}
+        title={errorTitle}
+        message={message}>
         <Button
           label={t('actions.retry')}
           icon={RefreshCw}

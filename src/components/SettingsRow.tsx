@@ -23,13 +23,13 @@ export function SettingsRow({
   isDestructive = false,
   onPress,
 }: SettingsRowProps) {
-  const {textScale} = useTheme();
+  const {isLargestText} = useTheme();
   return (
     <Card
       padding="none"
       onPress={onPress}
-      className="min-h-14 flex-row items-center gap-3 p-2 pr-3">
-      {textScale < 1.6 && (
+      className={`min-h-14 flex-row items-center gap-3 py-2 pr-3 ${isLargestText ? 'pl-3.5' : 'pl-2'}`}>
+      {!isLargestText && (
         <View
           className={`h-10 w-10 items-center justify-center rounded-thumbnail ${isDestructive ? 'bg-danger-soft' : 'bg-primary-soft'}`}>
           <Icon

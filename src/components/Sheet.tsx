@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {type PropsWithChildren, type ReactNode, useState} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -31,6 +31,10 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const {isDark} = useTheme();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The margin absorbs rounding to pixels.
+  const isScrollable = contentHeight > viewportHeight + 1;
   // Unmounting closes the sheet at once. A Modal that fades out takes the focus back afterwards.
   if (!isVisible) {
     return null;
@@ -68,12 +72,22 @@ export function Sheet({
             className={`w-full max-w-[560px] shrink self-center rounded-t-sheet border-border bg-surface ${isDark ? 'border border-b-0' : ''}`}
             style={{paddingBottom: Math.max(insets.bottom, 16)}}>
             <ScrollView
+              persistentScrollbar
+              onLayout={event =>
+                setViewportHeight(event.nativeEvent.layout.height)
+              }
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{gap: 12, padding: 20, paddingBottom: 8}}>
               <Text variant="heading">{title}</Text>
               {children}
             </ScrollView>
-            {footer && <View className="gap-2 px-5 pt-2">{footer}</View>}
+            {footer && (
+              <View
+                className={`gap-2 border-t px-5 pt-2 ${isScrollable ? 'border-border-strong' : 'border-surface'}`}>
+                {footer}
+              </View>
+            )}
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>

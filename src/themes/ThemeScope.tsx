@@ -47,6 +47,7 @@ export function ThemeScope({
       textScale,
       isLargeText: textScale > 1.05,
       isExtraLargeText: textScale > 1.25,
+      isLargestText: textScale >= 1.6,
     }),
     [colors, isDark, textScale],
   );

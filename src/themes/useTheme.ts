@@ -10,6 +10,8 @@ export interface Theme {
   isLargeText: boolean;
   /** From "extra large": rows drop their thumbnails. */
   isExtraLargeText: boolean;
+  /** From 1.6, which needs the system font scale too: decoration gives way to text. */
+  isLargestText: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
@@ -18,6 +20,7 @@ export const ThemeContext = createContext<Theme>({
   textScale: 1,
   isLargeText: false,
   isExtraLargeText: false,
+  isLargestText: false,
 });
 
 export function useTheme(): Theme {

@@ -22,6 +22,7 @@ export function MemberProgressSection({memberId}: {memberId: string}) {
         />
       ) : (
         <QueryFallback
+          isSection
           query={query}
           errorTitle={t('errorTitle')}
           skeleton={<ProgressSkeleton />}

@@ -69,8 +69,8 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
           <Text color="textSecondary">{t('welcome.subtitle')}</Text>
           <View className="gap-2 pt-2">
             {BENEFITS.map(({key, icon}) => (
-              <View key={key} className="flex-row items-center gap-2.5">
-                <Icon icon={icon} color="primary" size={22} />
+              <View key={key} className="flex-row gap-2.5">
+                <Icon icon={icon} color="primary" size={22} alignWith="body" />
                 <Text className="flex-1">{t(`welcome.${key}`)}</Text>
               </View>
             ))}

@@ -4,6 +4,7 @@ import {RestoreRow} from '../../components/billing/RestoreRow';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {Skeleton} from '../../components/Skeleton';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
 import {Text} from '../../components/Text';
 import {useEntitlementQuery} from '../../hooks/billingQueries';
@@ -19,7 +20,15 @@ export function SubscriptionScreen() {
     <ScrollScreen header={<NavigationHeader title={t('subscription.title')} />}>
       <StaleDataBanner query={query} />
       {!entitlement && (
-        <QueryFallback query={query} errorTitle={t('subscription.loadError')} />
+        <QueryFallback
+          query={query}
+          errorTitle={t('subscription.loadError')}
+          skeleton={
+            <Skeleton>
+              <View className="h-96 rounded-card bg-border" />
+            </Skeleton>
+          }
+        />
       )}
       {entitlement?.active && <PremiumPlanCard entitlement={entitlement} />}
       {entitlement?.active === false && (

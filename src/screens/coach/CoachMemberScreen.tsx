@@ -55,7 +55,7 @@ export function CoachMemberScreen({
       {...manualRefresh}
       header={
         <NavigationHeader
-          title={member?.profile.displayName}
+          title={member?.profile.displayName ?? t('member.title')}
           action={messageButton}
         />
       }

@@ -25,7 +25,11 @@ export function CoachThreadScreen({
   return (
     <Screen>
       <NavigationHeader
-        title={thread && (thread.memberName ?? t('common:formerMember'))}
+        title={
+          thread
+            ? (thread.memberName ?? t('common:formerMember'))
+            : t('thread.title')
+        }
         action={
           thread &&
           !isFormerMember && (

@@ -8,6 +8,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Footer} from '../../components/Footer';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
 import type {RootScreenProps} from '../../navigation/types';
 import {ThemeScope} from '../../themes/ThemeScope';
 import {ZoomablePhoto} from './components/ZoomablePhoto';
@@ -17,29 +18,41 @@ const ZOOM_FACTOR = 2.5;
 export function PhotoScreen({route}: RootScreenProps<'Photo'>) {
   const {t} = useTranslation(['community', 'common']);
   const [isZoomed, setIsZoomed] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading',
+  );
 
   return (
     <ThemeScope isDark>
       <StatusBar barStyle="light-content" />
       <Screen>
         <NavigationHeader title={t('photo.title')} dismissal="close" />
-        {hasFailed ? (
+        {status === 'failed' ? (
           <View className="flex-1 justify-center px-4">
             <EmptyState scene="error" title={t('photo.unavailable')}>
               <Button
                 label={t('common:actions.retry')}
-                onPress={() => setHasFailed(false)}
+                onPress={() => setStatus('loading')}
               />
             </EmptyState>
           </View>
         ) : (
           <>
-            <ZoomablePhoto
-              photo={route.params.photo}
-              zoomFactor={isZoomed ? ZOOM_FACTOR : 1}
-              onError={() => setHasFailed(true)}
-            />
+            <View className="flex-1">
+              {status === 'loading' && (
+                <View className="absolute h-full w-full items-center justify-center px-4">
+                  <Text color="textSecondary" className="text-center">
+                    {t('photo.loading')}
+                  </Text>
+                </View>
+              )}
+              <ZoomablePhoto
+                photo={route.params.photo}
+                zoomFactor={isZoomed ? ZOOM_FACTOR : 1}
+                onLoad={() => setStatus('loaded')}
+                onError={() => setStatus('failed')}
+              />
+            </View>
             <Footer>
               <Button
                 variant="soft"

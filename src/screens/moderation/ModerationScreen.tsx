@@ -50,7 +50,10 @@ export function ModerationScreen() {
                 />
               }
             />
-            <StaleDataBanner query={query} />
+            <StaleDataBanner
+              query={query}
+              offlineMessage={t('moderation.offline')}
+            />
           </View>
         }
         ListEmptyComponent={

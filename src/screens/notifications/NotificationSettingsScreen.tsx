@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {ScrollScreen} from '../../components/ScrollScreen';
+import {Text} from '../../components/Text';
 import {useHasNotificationPermission} from '../../hooks/notificationQueries';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {EmailSettings} from './components/EmailSettings';
@@ -17,7 +18,14 @@ export function NotificationSettingsScreen() {
         <PermissionNotice hasPermission={hasPermission} />
       )}
       {isMember && hasPermission && <ReminderSettings />}
-      {isMember && <EmailSettings />}
+      {isMember && (
+        <>
+          <Text variant="heading" className="px-1 pt-2">
+            {t('email.heading')}
+          </Text>
+          <EmailSettings />
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -156,4 +156,16 @@ describe('with permission', () => {
       expect(apiMock.history.put[0]?.data).toBe('{"inactivityReminder":false}'),
     );
   });
+
+  test('a failed save of the reminder e-mail says why', async () => {
+    apiMock.onPut('/email-preferences').networkError();
+    await renderApp({user, services});
+    await navigateTo('NotificationSettings');
+
+    await userEvent.press(
+      await screen.findByRole('switch', {name: /Email after a quiet week/}),
+    );
+
+    expect(await screen.findByText(/We couldn’t connect/)).toBeOnTheScreen();
+  });
 });

@@ -9,10 +9,12 @@ import {ScreenTitle} from '../../components/ScreenTitle';
 import {Text} from '../../components/Text';
 import {useProgrammeQuery} from '../../hooks/programmeQueries';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
 import {userUpdated} from '../../store/authSessionSlice';
 import {onboardingDraftCleared} from '../../store/onboardingDraftSlice';
 import {useAppDispatch, useAppSelector} from '../../store/store';
+import {useTheme} from '../../themes/useTheme';
 import {formatConditions} from '../../utils/contentDetails';
 import {getFirstName} from '../../utils/text';
 import {FirstWeekList} from './components/FirstWeekList';
@@ -24,6 +26,9 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
   const conditions = useAppSelector(state => state.onboardingDraft.conditions);
   const programmeQuery = useProgrammeQuery();
   const programme = programmeQuery.data;
+  const isOnline = useIsOnline();
+  const {isExtraLargeText} = useTheme();
+  const isUnavailable = !programme && (programmeQuery.isError || !isOnline);
   const sessions = programme?.sessions ?? [];
   const conditionNames = formatConditions(
     conditions.filter(condition => condition !== 'none'),
@@ -34,9 +39,9 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
       return t('firstWeek.title');
     }
     return t(
-      programmeQuery.isLoading
-        ? 'firstWeek.planningTitle'
-        : 'firstWeek.savedTitle',
+      programme || isUnavailable
+        ? 'firstWeek.savedTitle'
+        : 'firstWeek.planningTitle',
     );
   }
 
@@ -45,20 +50,26 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
     dispatch(onboardingDraftCleared());
   }
 
+  const changeAnswersButton = (
+    <Button
+      variant="text"
+      label={t('firstWeek.changeAnswers')}
+      onPress={navigation.popToTop}
+    />
+  );
+
   return (
     <ScrollScreen
       background="gradient"
       footer={
         <>
           <Button label={t('firstWeek.goHome')} onPress={finishOnboarding} />
-          <Button
-            variant="text"
-            label={t('firstWeek.changeAnswers')}
-            onPress={navigation.popToTop}
-          />
+          {!isExtraLargeText && changeAnswersButton}
         </>
       }>
-      {!programmeQuery.isError && <SceneImage scene="coach" height={140} />}
+      {!isUnavailable && !isExtraLargeText && (
+        <SceneImage scene="coach" height={140} />
+      )}
       <View className="gap-1.5">
         <ScreenTitle variant="title" className="text-center">
           {getTitle()}
@@ -91,6 +102,7 @@ export function FirstWeekScreen({navigation}: RootScreenProps<'FirstWeek'>) {
           errorTitle={t('firstWeek.loadError')}
         />
       )}
+      {isExtraLargeText && changeAnswersButton}
     </ScrollScreen>
   );
 }

@@ -113,7 +113,7 @@ export function OnboardingScreen({
         onCancel={() => setDialog(null)}>
         <Button
           isSmall
-          variant="dangerOutline"
+          variant="muted"
           label={t('settings:deletion.title')}
           className="self-start"
           onPress={() => {

@@ -56,9 +56,11 @@ export function AnswersScreen({navigation}: RootScreenProps<'Answers'>) {
   return (
     <ScrollScreen header={<NavigationHeader title={t('answers.title')} />}>
       <StaleDataBanner query={profileQuery} />
-      <Text color="textSecondary" className="px-1">
-        {t('answers.introduction')}
-      </Text>
+      {profile && (
+        <Text color="textSecondary" className="px-1">
+          {t('answers.introduction')}
+        </Text>
+      )}
       {profile ? (
         STEPS.map(step => (
           <SettingsRow

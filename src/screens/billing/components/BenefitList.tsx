@@ -11,8 +11,14 @@ export function BenefitList() {
   return (
     <View className="gap-1 py-1">
       {BENEFITS.map(benefit => (
-        <View key={benefit} className="flex-row items-center gap-2.5">
-          <Icon icon={Check} color="success" size={22} strokeWidth={2.4} />
+        <View key={benefit} className="flex-row gap-2.5">
+          <Icon
+            icon={Check}
+            color="success"
+            size={22}
+            strokeWidth={2.4}
+            alignWith="body"
+          />
           <Text className="flex-1">{t(`benefits.${benefit}`)}</Text>
         </View>
       ))}

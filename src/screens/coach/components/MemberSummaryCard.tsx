@@ -51,7 +51,11 @@ export function MemberSummaryCard({member}: {member: MemberDetail}) {
               color="textSecondary">
               {label}
             </Text>
-            <Text variant="button">{value}</Text>
+            <Text
+              variant="button"
+              className={isLargeText ? 'grow text-right' : ''}>
+              {value}
+            </Text>
           </View>
         ))}
       </View>

@@ -32,6 +32,7 @@ export function ProgrammeEditorCard({
   if (!draft) {
     return (
       <QueryFallback
+        isSection
         query={editor.query}
         errorTitle={t('programme.loadError')}
       />

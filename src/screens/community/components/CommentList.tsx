@@ -56,6 +56,11 @@ export function CommentList({post, postQuery}: CommentListProps) {
     }
   }
 
+  // It follows a comment that is being sent, to say why that comment is waiting.
+  const staleDataBanner = (
+    <StaleDataBanner query={postQuery} offlineMessage={t('comments.offline')} />
+  );
+
   return (
     <FlatList
       ref={listRef}
@@ -72,16 +77,14 @@ export function CommentList({post, postQuery}: CommentListProps) {
       {...refreshState}
       ListHeaderComponent={
         <View className="gap-3">
-          <StaleDataBanner
-            query={postQuery}
-            offlineMessage={t('comments.offline')}
-          />
+          {!sendingEntryId && staleDataBanner}
           <PostCard isOpen post={post} onRemoved={navigation.goBack} />
           <Text variant="heading" className="px-1 pt-1">
             {t('comments.title')}
           </Text>
           {!comments && (
             <QueryFallback
+              isSection
               query={query}
               errorTitle={t('comments.errorTitle')}
               skeleton={<SkeletonRows leading="avatar" rowCount={2} />}
@@ -100,6 +103,7 @@ export function CommentList({post, postQuery}: CommentListProps) {
           {queuedEntries.map(entry => (
             <QueuedCommentCard key={entry.id} entry={entry} />
           ))}
+          {sendingEntryId && staleDataBanner}
         </View>
       }
     />

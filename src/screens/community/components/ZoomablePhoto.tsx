@@ -14,12 +14,14 @@ interface ZoomablePhotoProps {
   photo: PostPhoto;
   /** At 1 the whole photo fits. Above 1 it scrolls both ways, starting from its centre. */
   zoomFactor: number;
+  onLoad(): void;
   onError(): void;
 }
 
 export function ZoomablePhoto({
   photo,
   zoomFactor,
+  onLoad,
   onError,
 }: ZoomablePhotoProps) {
   const {t} = useTranslation('community');
@@ -53,6 +55,7 @@ export function ZoomablePhoto({
           aria-label={t('photo.title')}
           source={{uri: resolveApiUrl(photo.url)}}
           style={{width: photo.width * scale, height: photo.height * scale}}
+          onLoad={onLoad}
           onError={onError}
         />
       </ScrollView>

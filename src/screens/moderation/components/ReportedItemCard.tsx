@@ -51,7 +51,7 @@ export function ReportedItemCard({item}: {item: ReportedItem}) {
       </View>
       {item.photo && <PhotoButton photo={item.photo} />}
       <View className="flex-row gap-2">
-        <Icon icon={Flag} color="danger" size={20} />
+        <Icon icon={Flag} color="danger" size={20} alignWith="label" />
         <Text variant="label" className="flex-1">
           {reasonSummary}
         </Text>

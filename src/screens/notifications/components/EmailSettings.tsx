@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {QueryFallback} from '../../../components/QueryFallback';
+import {RequestError} from '../../../components/RequestError';
 import {SkeletonRows} from '../../../components/SkeletonRows';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {
   useEmailPreferencesQuery,
   useSaveEmailPreferences,
 } from '../../../hooks/emailPreferenceQueries';
-import {showErrorToast} from '../../../utils/toast';
 
 export function EmailSettings() {
   const {t} = useTranslation('notifications');
@@ -20,6 +20,7 @@ export function EmailSettings() {
   if (!preferences) {
     return (
       <QueryFallback
+        isSection
         query={preferencesQuery}
         errorTitle={t('email.loadError')}
         skeleton={<SkeletonRows rowCount={1} leading="avatar" />}
@@ -27,15 +28,16 @@ export function EmailSettings() {
     );
   }
   return (
-    <Card>
+    <Card className="gap-2">
       <SwitchRow
         label={t('email.label')}
         description={t('email.description')}
         value={preferences.inactivityReminder}
         onValueChange={inactivityReminder =>
-          saveMutation.mutate({inactivityReminder}, {onError: showErrorToast})
+          saveMutation.mutate({inactivityReminder})
         }
       />
+      <RequestError error={saveMutation.error} />
     </Card>
   );
 }
