@@ -121,12 +121,17 @@ test.describe('acceptance check 11: text size', () => {
     for (const [name, openScenario] of Object.entries(scenarios)) {
       test(`${area}/${name}`, async ({page}) => {
         await emulateSafeArea(page);
-        await openScenario(page);
+        const subject = await openScenario(page);
         const isLandscape =
           page.viewportSize().width > page.viewportSize().height;
 
         for (const variant of VARIANTS) {
           await applyVariant(page, variant, isLandscape);
+          if (subject) {
+            await subject.evaluate(element =>
+              element.scrollIntoView({block: 'center'}),
+            );
+          }
           if (screenshotDirectory) {
             await page.screenshot({
               path: `${screenshotDirectory}/${area}/${name}.${variant.name}.png`,

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {
   expectText,
   failRequests,
@@ -13,6 +14,8 @@ interface QueryScreen {
   path: string;
   loadingText?: string | RegExp;
   errorText?: string | RegExp;
+  /** Scrolls to the state, for one section of a screen that has other content. */
+  isSection?: boolean;
 }
 
 /** Returns `<name>-loading`, `<name>-error` and `<name>-offline-uncached` for a screen that uses `QueryFallback`. */
@@ -23,24 +26,29 @@ export function createQueryScenarios(
     path,
     loadingText = /^Loading/,
     errorText = /^We couldn’t load/,
+    isSection = false,
   }: QueryScreen,
 ): ScreenScenarios {
+  async function expectState(page: Page, text: string | RegExp) {
+    const element = await expectText(page, text);
+    return isSection ? element : undefined;
+  }
   const openLoading: ScreenScenario = async page => {
     await stallRequests(page, path);
     await open(page);
-    await expectText(page, loadingText);
+    return expectState(page, loadingText);
   };
   return {
     [`${name}-loading`]: openLoading,
     async [`${name}-error`](page) {
       await failRequests(page, path);
       await open(page);
-      await expectText(page, errorText);
+      return expectState(page, errorText);
     },
     async [`${name}-offline-uncached`](page) {
       await openLoading(page);
       await setOffline(page, true);
-      await expectText(page, 'This will load by itself when you reconnect');
+      return expectState(page, 'This will load by itself when you reconnect');
     },
   };
 }

@@ -33,14 +33,20 @@ export async function navigateTo(
   );
 }
 
-/** Ignores the hidden screens that stay mounted below the current one. */
+/** Returns the element. Ignores the hidden screens that stay mounted below the current one. */
 export async function expectText(page: Page, text: string | RegExp) {
-  await expect(
-    page.getByText(text).filter({visible: true}).first(),
-  ).toBeVisible();
+  const element = page.getByText(text).filter({visible: true}).first();
+  await expect(element).toBeVisible();
+  return element;
 }
 
 export async function setOffline(page: Page, isOffline: boolean) {
+  if (isOffline) {
+    // A browser fetches each font on first use, whereas the phone's fonts are bundled.
+    await page.evaluate(async () => {
+      await Promise.all([...document.fonts].map(font => font.load()));
+    });
+  }
   await page.context().setOffline(isOffline);
 }
 
