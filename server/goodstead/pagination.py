@@ -11,7 +11,7 @@ from marshmallow import ValidationError, fields, validate
 from sqlalchemy import Integer, Select, asc, bindparam, desc, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from goodstead.schemas import MAX_PAGE_SIZE, ClientTime, RequestSchema
+from goodstead.schemas import MAX_PAGE_SIZE, ClientTime, RequestSchema, Text
 from goodstead.statements import execute_statement
 
 ItemT = TypeVar("ItemT")
@@ -40,6 +40,13 @@ class CursorField(fields.String):
 class PageQuerySchema(RequestSchema):
     cursor = CursorField(load_default=None, allow_none=False)
     limit = fields.Integer(load_default=20, validate=validate.Range(1, MAX_PAGE_SIZE))
+
+
+class SearchQuerySchema(PageQuerySchema):
+    """The query of a searchable list whose cursor is the id of the previous page's last item."""
+
+    search = Text(min_length=0, max_length=254, load_default="")
+    cursor = fields.UUID(load_default=None, allow_none=False)  # type: ignore[assignment]
 
 
 class PagedStatement:

@@ -15,7 +15,7 @@ from tests.client import IsolatedClient, create_client, enable_response_validati
 from tests.factories import create_coach, create_editor, create_member
 from tests.fakes import InMemoryMailer
 
-MIGRATION_DATA_TABLES = {"disciplines", "spaces"}
+MIGRATION_DATA_TABLES = {"catalogue_revision", "disciplines", "spaces"}
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,5 @@
 import type {Message} from './chat';
 import {apiClient} from './client';
-import type {ContentItem} from './content';
 import type {Programme} from './programme';
 import type {Schemas} from './types';
 
@@ -61,8 +60,12 @@ export async function editMemberProgramme(
   return (await apiClient.patch(`/members/${memberId}/programme`, edit)).data;
 }
 
-export async function fetchSafeVideos(
+export async function searchSafeVideos(
   memberId: string,
-): Promise<ContentItem[]> {
-  return (await apiClient.get(`/members/${memberId}/safe-videos`)).data.items;
+  search: string,
+  cursor?: string,
+): Promise<Schemas['SafeVideoPage']> {
+  const params = {search, cursor};
+  return (await apiClient.get(`/members/${memberId}/safe-videos`, {params}))
+    .data;
 }

@@ -13,11 +13,11 @@ import {
   fetchMember,
   fetchMemberProgramme,
   fetchOpenFlags,
-  fetchSafeVideos,
   fetchWaitingThreads,
   type ProgrammeEdit,
   resolveFlag,
   searchMembers,
+  searchSafeVideos,
 } from '../api/coach';
 import {chatKeys} from '../query/chatCache';
 import {cursorPagination, selectPageItems} from '../query/pagination';
@@ -34,7 +34,12 @@ const coachKeys = {
   memberSearch: (search: string) => ['members', 'search', search],
   member: (memberId: string) => ['members', memberId],
   programme: (memberId: string) => ['members', memberId, 'programme'],
-  safeVideos: (memberId: string) => ['members', memberId, 'safeVideos'],
+  safeVideos: (memberId: string, search: string) => [
+    'members',
+    memberId,
+    'safeVideos',
+    search,
+  ],
 } as const;
 
 export function useInboxCountsQuery() {
@@ -151,10 +156,13 @@ export function useEditMemberProgramme(memberId: string) {
   });
 }
 
-export function useSafeVideosQuery(memberId: string) {
-  return useQuery({
-    queryKey: coachKeys.safeVideos(memberId),
-    queryFn: () => fetchSafeVideos(memberId),
+export function useSafeVideosQuery(memberId: string, search: string) {
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: coachKeys.safeVideos(memberId, search),
+    queryFn: ({pageParam}) => searchSafeVideos(memberId, search, pageParam),
+    select: selectPageItems,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from goodstead.accounts.models import User
 from goodstead.clock import get_current_time
 from goodstead.extensions import db
-from goodstead.programmes import generation, queries
+from goodstead.programmes import generation
 from goodstead.programmes.generation import CurrentWeek
 from goodstead.programmes.models import (
     PainArea,
@@ -20,8 +20,8 @@ from goodstead.programmes.models import (
 )
 from goodstead.programmes.plan import PastPick, PlanRow
 from goodstead.programmes.progression import MAX_EASY_PAIN
-from goodstead.programmes.safety import Video
 from goodstead.programmes.selection import SelectionContext, select_week
+from goodstead.programmes.videos import VideoIndex, load_videos
 from goodstead.programmes.weeks import WEEK, get_local_midnight
 
 
@@ -81,14 +81,14 @@ def add_programme(week: CurrentWeek, week_start: date, rows: list[PlanRow]) -> P
     return programme
 
 
-def add_history(history: SampleHistory, catalogue: list[Video]) -> None:
+def add_history(history: SampleHistory, videos: VideoIndex) -> None:
     user = db.session.scalars(select(User).where(User.display_name == history.display_name)).one()
     week = generation.load_stored_week(user.id)
     random = Random(history.display_name)
     picks: list[PastPick] = []
     for week_index, usual_pain in enumerate(history.weekly_pain):
         week_start = week.week_start - (len(history.weekly_pain) - 1 - week_index) * WEEK
-        rows = select_week(SelectionContext(week.member, week_start, catalogue, picks))
+        rows = select_week(SelectionContext(week.member, week_start, videos, picks))
         programme = add_programme(week, week_start, rows)
         session_times = list_session_times(week, week_start, random)
         if week_start == week.week_start:
@@ -116,6 +116,6 @@ def add_history(history: SampleHistory, catalogue: list[Video]) -> None:
 
 
 def seed_history() -> None:
-    catalogue = list(queries.load_catalogue())
+    videos = VideoIndex(load_videos())
     for history in HISTORIES:
-        add_history(history, catalogue)
+        add_history(history, videos)

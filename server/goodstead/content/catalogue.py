@@ -2,31 +2,29 @@
 
 import gzip
 import json
-from datetime import UTC, datetime
 from functools import lru_cache
 
 from flask import Response, request
 from sqlalchemy import bindparam, func, select
 
 from goodstead.clock import get_current_time
-from goodstead.content.models import ContentItem
+from goodstead.content.models import CatalogueRevision, ContentItem
 from goodstead.content.schemas import CatalogueSchema
 from goodstead.extensions import db
 from goodstead.statements import execute_statement
 
-# The latest time alone would miss an edit that commits after a later one. Summing intervals is
-# several times faster than summing each row's epoch, which is a NUMERIC.
-UPDATE_TIME_SUM = func.sum(ContentItem.updated_at - datetime(2020, 1, 1, tzinfo=UTC))
 SELECT_VERSION = select(
-    select(func.extract("epoch", UPDATE_TIME_SUM)).scalar_subquery(),
+    CatalogueRevision.id,
     select(func.count()).where(ContentItem.published_at > bindparam("now")).scalar_subquery(),
 )
 
 
 def get_catalogue_version() -> str:
     """Return a value that changes when an item is edited, or a scheduled item becomes visible."""
-    checksum, scheduled_count = execute_statement(SELECT_VERSION, {"now": get_current_time()}).one()
-    return f"{checksum}-{scheduled_count}"
+    revision_id, scheduled_count = execute_statement(
+        SELECT_VERSION, {"now": get_current_time()}
+    ).one()
+    return f"{revision_id}-{scheduled_count}"
 
 
 @lru_cache(maxsize=1)

@@ -97,10 +97,17 @@ class Space(Base):
     order: Mapped[int]
 
 
+class CatalogueRevision(Base):
+    """One row. A trigger replaces its id at the commit of any change to content_items."""
+
+    __tablename__ = "catalogue_revision"
+
+    id: Mapped[UuidPrimaryKey]
+
+
 class ContentItem(Base):
     __tablename__ = "content_items"
     __table_args__ = (
-        Index(None, "discipline_id", "duration_sec"),
         # The editor's list: its filters, and its search for any part of a word.
         Index(None, "kind", "updated_at", "id"),
         Index(None, "status", "updated_at", "id"),

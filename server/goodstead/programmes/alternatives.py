@@ -1,10 +1,11 @@
 """Finding a gentler session for a member who feels tired or sore. Pure functions."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from operator import le, lt
 
 from goodstead.content.models import DisciplineId, Posture
 from goodstead.programmes.safety import Member, Video, is_selectable
+from goodstead.programmes.videos import VideoIndex
 
 POSTURE_DEMANDS = {Posture.SEATED: 0, Posture.BOTH: 1, Posture.STANDING: 2, None: 2}
 
@@ -23,28 +24,37 @@ def is_gentler(video: Video, original: Video) -> bool:
     return is_no_harder and count_gentler_respects(video, original) > 0
 
 
-def rank_gentler_videos(
+def is_alternative(
+    video: Video, original: Video, member: Member, neighbours: Collection[DisciplineId | None]
+) -> bool:
+    """Return whether `video` is gentler than `original`, and obeys the hard rules."""
+    return (
+        video.discipline_id not in neighbours
+        and is_selectable(video, member)
+        and is_gentler(video, original)
+    )
+
+
+def find_best_alternative(
     original: Video,
     member: Member,
-    catalogue: Iterable[Video],
-    neighbour_disciplines: Collection[DisciplineId | None] = (),
-) -> list[Video]:
-    """Return the gentler videos that obey the hard rules, best first."""
-    videos = [
-        video
-        for video in catalogue
-        if is_selectable(video, member)
-        and video.discipline_id not in neighbour_disciplines
-        and is_gentler(video, original)
-    ]
-    return sorted(
-        videos,
-        key=lambda video: (
-            video.discipline_id is not original.discipline_id,
-            -count_gentler_respects(video, original),
-            # The closest to half the length is clearly easier, and still worth starting.
-            abs(video.duration_sec - original.duration_sec / 2),
-            video.title,
-            video.id,
-        ),
-    )
+    videos: VideoIndex,
+    neighbours: Collection[DisciplineId | None] = (),
+) -> Video | None:
+    """Return an alternative in the discipline of `original`, or else in any other."""
+    for candidates in (videos.by_discipline[original.discipline_id], videos.by_id.values()):
+        alternatives = [
+            video for video in candidates if is_alternative(video, original, member, neighbours)
+        ]
+        if alternatives:
+            return min(
+                alternatives,
+                key=lambda video: (
+                    -count_gentler_respects(video, original),
+                    # The closest to half the length is clearly easier, and still worth starting.
+                    abs(video.duration_sec - original.duration_sec / 2),
+                    video.title,
+                    video.id,
+                ),
+            )
+    return None

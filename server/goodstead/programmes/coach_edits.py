@@ -6,13 +6,14 @@ from datetime import date
 from typing import TypedDict
 
 from goodstead.errors import ApiError
-from goodstead.programmes import generation, queries
+from goodstead.programmes import generation
 from goodstead.programmes.generation import CurrentWeek
 from goodstead.programmes.models import PlannedSessionSource, ProgrammeAuthor
 from goodstead.programmes.plan import PlanRow
 from goodstead.programmes.reasons import Reason
-from goodstead.programmes.safety import Member, Video, is_available
+from goodstead.programmes.safety import Member, is_available
 from goodstead.programmes.service import ProgrammeView, get_programme
+from goodstead.programmes.videos import get_video_index
 from goodstead.realtime import get_user_room, notify_change
 
 
@@ -21,13 +22,8 @@ class Swap(TypedDict):
     content_id: uuid.UUID
 
 
-def list_safe_videos(member_id: uuid.UUID) -> list[Video]:
-    member = generation.load_member(queries.load_profile_with_programme(member_id))
-    return [video for video in queries.load_catalogue() if is_available(video, member)]
-
-
 def create_coach_rows(member: Member, content_ids: Sequence[uuid.UUID]) -> list[PlanRow]:
-    videos = {video.id: video for video in queries.load_videos(content_ids)}
+    videos = get_video_index().by_id
     for content_id in content_ids:
         if content_id not in videos or not is_available(videos[content_id], member):
             message = f"video {content_id} is unsafe for the member, or they cannot open it"

@@ -13,7 +13,7 @@ from sqlalchemy import bindparam, update
 
 from goodstead.accounts.models import Profile
 from goodstead.clock import get_current_time
-from goodstead.content.models import DisciplineId, Level
+from goodstead.content.models import Level
 from goodstead.extensions import db
 from goodstead.programmes import queries
 from goodstead.programmes.models import Programme
@@ -22,6 +22,7 @@ from goodstead.programmes.plan_storage import save_plan_rows
 from goodstead.programmes.progression import is_step_up_cancelled
 from goodstead.programmes.safety import Member
 from goodstead.programmes.selection import SelectionContext, select_week
+from goodstead.programmes.videos import get_video_index
 from goodstead.programmes.weeks import get_week_start
 from goodstead.progress.fitness_checks import get_favoured_groups
 from goodstead.realtime import get_user_room, notify_change
@@ -154,13 +155,12 @@ def generate_week(week: CurrentWeek) -> None:
 
 
 def select_rows(week: CurrentWeek, removed_count: int) -> list[PlanRow]:
+    videos = get_video_index()
     context = SelectionContext(
         member=week.member,
         week_start=week.week_start,
-        catalogue=queries.load_candidates(
-            week.member, DisciplineId, week.member.session_minutes * 60
-        ),
-        history=queries.load_history(week.record.user_id, week.week_start),
+        videos=videos,
+        history=queries.load_history(week.record.user_id, week.week_start, videos),
         favoured_groups=get_favoured_groups(
             week.record.user_id, week.week_start, week.record.time_zone
         ),

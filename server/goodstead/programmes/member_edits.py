@@ -1,12 +1,11 @@
 """A member's changes to the current week: skipping a session, and swapping in a gentler one."""
 
 import uuid
-from collections.abc import Collection
 
 from goodstead.content.models import DisciplineId
 from goodstead.errors import ApiError, NotFoundError
 from goodstead.programmes import generation, queries
-from goodstead.programmes.alternatives import rank_gentler_videos
+from goodstead.programmes.alternatives import find_best_alternative, is_alternative
 from goodstead.programmes.generation import CurrentWeek
 from goodstead.programmes.models import PlannedSessionSource, PlannedSessionStatus
 from goodstead.programmes.plan import (
@@ -16,8 +15,9 @@ from goodstead.programmes.plan import (
 )
 from goodstead.programmes.plan_storage import save_row_status
 from goodstead.programmes.reasons import Reason, get_reasons
-from goodstead.programmes.safety import Member, Video
+from goodstead.programmes.safety import Video
 from goodstead.programmes.service import ProgrammeView, get_programme
+from goodstead.programmes.videos import VideoIndex, get_video_index
 from goodstead.programmes.weeks import WEEK
 
 
@@ -40,8 +40,10 @@ def set_skipped(
     return get_programme(user_id)
 
 
-def load_neighbour_disciplines(week: CurrentWeek, index: int) -> set[DisciplineId | None]:
-    history = queries.load_history(week.record.user_id, week.week_start, length=WEEK)
+def load_neighbour_disciplines(
+    week: CurrentWeek, index: int, videos: VideoIndex
+) -> set[DisciplineId | None]:
+    history = queries.load_history(week.record.user_id, week.week_start, videos, length=WEEK)
     return get_neighbour_disciplines(
         week.rows[:index],
         week.rows[index + 1 :],
@@ -49,30 +51,20 @@ def load_neighbour_disciplines(week: CurrentWeek, index: int) -> set[DisciplineI
     )
 
 
-def find_best_alternative(
-    original: Video, member: Member, neighbours: Collection[DisciplineId | None] = ()
-) -> Video | None:
-    # Videos of the same discipline rank first, so the others are loaded only if there is none.
-    for discipline_ids in ([original.discipline_id], [*DisciplineId]):
-        candidates = queries.load_candidates(member, discipline_ids, original.duration_sec)
-        if videos := rank_gentler_videos(original, member, candidates, neighbours):
-            return videos[0]
-    return None
-
-
 def find_gentler_video(
     user_id: uuid.UUID, content_id: uuid.UUID, planned_session_id: uuid.UUID | None
 ) -> Video | None:
     """With `planned_session_id`, the result can be swapped into that row."""
     week = generation.get_current_week(user_id)
+    videos = get_video_index()
     if planned_session_id:
         index = find_editable_index(week, planned_session_id)
-        neighbours = load_neighbour_disciplines(week, index)
-        return find_best_alternative(week.rows[index].video, week.member, neighbours)
-    originals = queries.load_videos([content_id])
-    if not originals:
+        neighbours = load_neighbour_disciplines(week, index, videos)
+        return find_best_alternative(week.rows[index].video, week.member, videos, neighbours)
+    original = videos.by_id.get(content_id)
+    if original is None or not original.is_published:
         raise NotFoundError("video", content_id)
-    return find_best_alternative(originals[0], week.member)
+    return find_best_alternative(original, week.member, videos)
 
 
 def swap_session(
@@ -80,19 +72,16 @@ def swap_session(
 ) -> ProgrammeView:
     week = generation.lock_current_week(user_id)
     index = find_editable_index(week, planned_session_id)
-    if week.rows[index].video.id != content_id:
-        videos = rank_gentler_videos(
-            week.rows[index].video,
-            week.member,
-            queries.load_videos([content_id]),
-            load_neighbour_disciplines(week, index),
-        )
-        if not videos:
+    original = week.rows[index].video
+    if original.id != content_id:
+        videos = get_video_index()
+        video = videos.by_id.get(content_id)
+        neighbours = load_neighbour_disciplines(week, index, videos)
+        if video is None or not is_alternative(video, original, week.member, neighbours):
             message = (
                 f"video {content_id} is no gentler alternative to session {planned_session_id}"
             )
             raise ApiError(409, "swap_unavailable", message)
-        video = videos[0]
         reasons = [Reason.GENTLER, *get_reasons(video, week.member)]
         rows = list(week.rows)
         rows[index] = PlanRow(video, reasons, PlannedSessionSource.SWAP, id=planned_session_id)

@@ -1,21 +1,21 @@
 """The statements that load what the pure functions need."""
 
 import uuid
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import Boolean, Executable, Uuid, and_, bindparam, exists, func, or_, select, true
+from sqlalchemy import Uuid, bindparam, exists, func, select, true
 
 from goodstead.accounts.models import Profile, User
 from goodstead.billing.models import Entitlement
 from goodstead.clock import get_current_time
-from goodstead.content.models import ContentItem, ContentKind, DisciplineId, Level
+from goodstead.content.models import ContentItem
 from goodstead.errors import ApiError
 from goodstead.programmes.models import PainFlag, PlannedSession, Programme, SessionLog
 from goodstead.programmes.plan import PastPick, PlanRow
 from goodstead.programmes.progression import Rating
-from goodstead.programmes.safety import Member, Video
+from goodstead.programmes.videos import VIDEO_COLUMNS, VideoIndex
 from goodstead.programmes.weeks import WEEK
 from goodstead.statements import execute_statement
 
@@ -24,32 +24,6 @@ HISTORY_LENGTH = 52 * WEEK
 MAX_LOG_COUNT = 100
 
 USER_ID = bindparam("user_id", type_=Uuid())
-IS_PUBLISHED_VIDEO = and_(
-    ContentItem.kind == ContentKind.VIDEO, ContentItem.is_visible_at(bindparam("now"))
-)
-# The `Video` protocol, and the metadata that a response needs.
-VIDEO_COLUMNS = [
-    ContentItem.id,
-    ContentItem.kind,
-    ContentItem.title,
-    ContentItem.summary,
-    ContentItem.media_key,
-    ContentItem.poster_key,
-    ContentItem.duration_sec,
-    ContentItem.page_count,
-    ContentItem.discipline_id,
-    ContentItem.space_id,
-    ContentItem.level,
-    ContentItem.contraindications,
-    ContentItem.equipment,
-    ContentItem.posture,
-    ContentItem.floor_work,
-    ContentItem.premium,
-    ContentItem.is_new,
-    ContentItem.published_at,
-    IS_PUBLISHED_VIDEO.label("is_published"),
-]
-
 LATEST_PROGRAMME = (
     select(Programme)
     .where(Programme.user_id == USER_ID)
@@ -132,19 +106,9 @@ SELECT_LOGS = (
     .order_by(SessionLog.completed_at.desc())
     .limit(MAX_LOG_COUNT)
 )
-SELECT_CATALOGUE = select(*VIDEO_COLUMNS).where(IS_PUBLISHED_VIDEO).order_by(ContentItem.title)
-SELECT_VIDEOS = SELECT_CATALOGUE.where(ContentItem.id.in_(bindparam("content_ids")))
-SELECT_CANDIDATES = select(*VIDEO_COLUMNS).where(
-    IS_PUBLISHED_VIDEO,
-    ContentItem.discipline_id.in_(bindparam("discipline_ids")),
-    ContentItem.level.in_(bindparam("levels")),
-    ContentItem.duration_sec <= bindparam("max_duration_sec"),
-    or_(bindparam("is_subscriber", type_=Boolean), ~ContentItem.premium),
-)
 SELECT_HISTORY = (
-    select(Programme.week_start, ContentItem.id, ContentItem.discipline_id)
+    select(Programme.week_start, PlannedSession.content_id)
     .join_from(Programme, PlannedSession)
-    .join(ContentItem)
     .where(
         Programme.user_id == USER_ID,
         Programme.week_start.between(bindparam("first_week_start"), bindparam("last_week_start")),
@@ -202,34 +166,8 @@ def load_plan_rows(programme_id: uuid.UUID) -> list[PlanRow]:
     ]
 
 
-def load_catalogue() -> Sequence[Video]:
-    return fetch_videos(SELECT_CATALOGUE)
-
-
-def load_videos(content_ids: Sequence[uuid.UUID]) -> Sequence[Video]:
-    """Return the published videos among `content_ids`."""
-    return fetch_videos(SELECT_VIDEOS, content_ids=content_ids)
-
-
-def load_candidates(
-    member: Member, discipline_ids: Iterable[DisciplineId | None], max_duration_sec: int
-) -> Sequence[Video]:
-    """Return a superset of the selectable videos. `is_selectable` still has to filter them."""
-    return fetch_videos(
-        SELECT_CANDIDATES,
-        discipline_ids=list(discipline_ids),
-        levels=[level for level in Level if level.rank <= member.max_level.rank],
-        max_duration_sec=max_duration_sec,
-        is_subscriber=member.is_subscriber,
-    )
-
-
-def fetch_videos(statement: Executable, **parameters: Any) -> Sequence[Any]:
-    return execute_statement(statement, {"now": get_current_time(), **parameters}).all()
-
-
 def load_history(
-    user_id: uuid.UUID, week_start: date, length: timedelta = HISTORY_LENGTH
+    user_id: uuid.UUID, week_start: date, videos: VideoIndex, length: timedelta = HISTORY_LENGTH
 ) -> list[PastPick]:
     """Return the rows of the weeks before `week_start`, oldest first."""
     parameters = {
@@ -237,4 +175,7 @@ def load_history(
         "first_week_start": week_start - length,
         "last_week_start": week_start - WEEK,
     }
-    return [PastPick(*row) for row in execute_statement(SELECT_HISTORY, parameters).all()]
+    return [
+        PastPick(pick_week_start, video_id, videos.by_id[video_id].discipline_id)
+        for pick_week_start, video_id in execute_statement(SELECT_HISTORY, parameters).all()
+    ]

@@ -7,16 +7,18 @@ from goodstead.accounts.member_access import hide_deleted_member
 from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
 from goodstead.content.models import Level
-from goodstead.content.schemas import CatalogueSchema
+from goodstead.pagination import Page, SearchQuerySchema
 from goodstead.programmes import (
     coach_edits,
     member_edits,
     pain_flags,
+    safe_videos,
     schemas,
     service,
     session_logs,
 )
 from goodstead.programmes.models import FollowUpAnswer, PainFlag, SessionLog
+from goodstead.programmes.safety import Video
 from goodstead.programmes.service import ProgrammeView
 from goodstead.programmes.session_logs import SessionReport
 
@@ -140,6 +142,9 @@ def edit_member_programme(member_id: uuid.UUID, **edits: Any) -> ProgrammeView:
 @blueprint.get("/members/<uuid:member_id>/safe-videos")
 @require_role(Role.COACH)
 @hide_deleted_member
-@blueprint.response(200, CatalogueSchema)
-def list_safe_videos(member_id: uuid.UUID) -> dict[str, Any]:
-    return {"items": coach_edits.list_safe_videos(member_id)}
+@blueprint.arguments(SearchQuerySchema, location="query")
+@blueprint.response(200, schemas.SafeVideoPageSchema)
+def list_safe_videos(
+    member_id: uuid.UUID, search: str, cursor: uuid.UUID | None, limit: int
+) -> Page[Video]:
+    return safe_videos.list_safe_videos(member_id, search, cursor, limit)

@@ -149,6 +149,11 @@ class GentlerAlternativeSchema(ResponseSchema):
     content = fields.Nested(ContentItemSchema, allow_none=True)
 
 
+class SafeVideoPageSchema(ResponseSchema):
+    items = fields.List(fields.Nested(ContentItemSchema))
+    next_cursor = fields.String(allow_none=True)
+
+
 class SessionSwapSchema(RequestSchema):
     content_id = fields.UUID(required=True)
 

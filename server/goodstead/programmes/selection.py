@@ -4,10 +4,10 @@ Each row takes a group, then a discipline in that group, then a video in that di
 prefers what was planned least recently, so that the programme rotates.
 """
 
-from collections import defaultdict
-from collections.abc import Collection, Hashable, Iterable, Sequence
+from collections.abc import Collection, Hashable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 from typing import TypeVar
 
 from goodstead.content.models import DisciplineId
@@ -28,6 +28,7 @@ from goodstead.programmes.plan import (
 )
 from goodstead.programmes.reasons import get_reasons
 from goodstead.programmes.safety import Member, Video, is_selectable
+from goodstead.programmes.videos import VideoIndex
 from goodstead.programmes.weeks import WEEK
 
 KeyT = TypeVar("KeyT", bound=Hashable)
@@ -40,10 +41,14 @@ REPEAT_INTERVAL = 2 * WEEK
 class SelectionContext:
     member: Member
     week_start: date
-    catalogue: Sequence[Video]
+    videos: VideoIndex
     # The rows of earlier weeks, oldest first.
     history: Sequence[PastPick] = ()
     favoured_groups: Collection[Group] = ()
+
+    @cached_property
+    def groups(self) -> dict[DisciplineId | None, Group]:
+        return {key: get_group(key, self.member) for key in self.videos.by_discipline}
 
 
 def select_week(
@@ -73,10 +78,11 @@ def fill_slots(
     last_week_discipline: DisciplineId | None,
 ) -> list[PlanRow]:
     """Put a pick in each empty slot, and then after the last, until there are `row_count` rows."""
-    candidates: dict[DisciplineId | None, list[Video]] = defaultdict(list)
-    for video in context.catalogue:
-        if is_selectable(video, context.member):
-            candidates[video.discipline_id].append(video)
+    discipline_ids = [
+        discipline_id
+        for discipline_id in DisciplineId
+        if any(iterate_selectable_videos(context, discipline_id))
+    ]
     rows = [row for row in slots if row]
     index = 0
     for slot in [*slots, *[None] * row_count]:
@@ -84,42 +90,41 @@ def fill_slots(
             index += 1
         elif len(rows) < row_count:
             neighbours = get_neighbour_disciplines(rows[:index], rows[index:], last_week_discipline)
-            if videos := {key: candidates[key] for key in candidates.keys() - neighbours}:
-                rows.insert(index, choose_row(context, rows, videos))
+            if choices := [choice for choice in discipline_ids if choice not in neighbours]:
+                rows.insert(index, choose_row(context, rows, choices))
                 index += 1
     return rows
 
 
+def iterate_selectable_videos(
+    context: SelectionContext, discipline_id: DisciplineId
+) -> Iterator[Video]:
+    videos = context.videos.by_discipline[discipline_id]
+    return (video for video in videos if is_selectable(video, context.member))
+
+
 def choose_row(
-    context: SelectionContext,
-    rows: list[PlanRow],
-    videos_by_discipline: dict[DisciplineId | None, list[Video]],
+    context: SelectionContext, rows: list[PlanRow], discipline_ids: list[DisciplineId]
 ) -> PlanRow:
     picks = [
         *context.history,
         *(PastPick(context.week_start, row.video.id, row.video.discipline_id) for row in rows),
     ]
-    discipline_id = choose_discipline(
-        context,
-        picks,
-        [discipline_id for discipline_id in DisciplineId if discipline_id in videos_by_discipline],
-    )
-    video = choose_video(context, picks, videos_by_discipline[discipline_id])
+    discipline_id = choose_discipline(context, picks, discipline_ids)
+    video = choose_video(context, picks, iterate_selectable_videos(context, discipline_id))
     return PlanRow(video, get_reasons(video, context.member, context.favoured_groups))
 
 
 def choose_discipline(
     context: SelectionContext, picks: list[PastPick], discipline_ids: list[DisciplineId]
 ) -> DisciplineId:
-    member = context.member
     # Neighbouring rows differ, so this alternates the beginner special with the other free videos.
-    if not member.is_subscriber and DisciplineId.BEGINNER in discipline_ids:
+    if not context.member.is_subscriber and DisciplineId.BEGINNER in discipline_ids:
         return DisciplineId.BEGINNER
-    groups = {discipline_id: get_group(discipline_id, member) for discipline_id in discipline_ids}
-    group = choose_group(context, picks, groups.values())
-    choices = [discipline_id for discipline_id in groups if groups[discipline_id] is group]
+    group = choose_group(context, picks, {context.groups[choice] for choice in discipline_ids})
+    choices = [choice for choice in discipline_ids if context.groups[choice] is group]
     if group is Group.OTHER:
-        choices = alternate_goal_disciplines(member, picks, choices)
+        choices = alternate_goal_disciplines(context, picks, choices)
     last_indexes = get_last_indexes(pick.discipline_id for pick in picks)
     return min(choices, key=lambda discipline_id: last_indexes.get(discipline_id, NEVER_PLANNED))
 
@@ -131,7 +136,7 @@ def choose_group(
     week_picks = [pick for pick in picks if pick.week_start == context.week_start]
     counts = count_groups((pick.discipline_id for pick in week_picks), member)
     shortfalls = get_weekly_minimums(member, context.favoured_groups) - counts
-    last_indexes = get_last_indexes(get_group(pick.discipline_id, member) for pick in picks)
+    last_indexes = get_last_indexes(context.groups[pick.discipline_id] for pick in picks)
     return min(
         (group for group in Group if group in groups),
         key=lambda group: (
@@ -143,10 +148,11 @@ def choose_group(
 
 
 def alternate_goal_disciplines(
-    member: Member, picks: list[PastPick], discipline_ids: list[DisciplineId]
+    context: SelectionContext, picks: list[PastPick], discipline_ids: list[DisciplineId]
 ) -> list[DisciplineId]:
     """Return the disciplines that serve a goal, or the rest if the last OTHER pick served one."""
-    other_picks = [pick for pick in picks if get_group(pick.discipline_id, member) is Group.OTHER]
+    member = context.member
+    other_picks = [pick for pick in picks if context.groups[pick.discipline_id] is Group.OTHER]
     is_goal_next = not (other_picks and get_served_goals(other_picks[-1].discipline_id, member))
     preferred_ids = [
         discipline_id
@@ -156,7 +162,9 @@ def alternate_goal_disciplines(
     return preferred_ids or discipline_ids
 
 
-def choose_video(context: SelectionContext, picks: list[PastPick], videos: list[Video]) -> Video:
+def choose_video(
+    context: SelectionContext, picks: list[PastPick], videos: Iterable[Video]
+) -> Video:
     member = context.member
     last_weeks = {pick.video_id: pick.week_start for pick in picks}
     last_indexes = get_last_indexes(pick.video_id for pick in picks)

@@ -29,7 +29,7 @@ from goodstead.progress.models import FitnessTestKind, FitnessTestResult
 from tests.client import create_client
 from tests.factories import ContentItemFactory, MediaAssetFactory, create_member
 
-CATALOGUE_TABLES = {"content_items", "disciplines", "spaces"}
+CATALOGUE_TABLES = {"catalogue_revision", "content_items", "disciplines", "spaces"}
 # A row references no user, and is deleted once it is handled.
 TRANSIENT_TABLES = {"reset_code_requests"}
 EXPORT_KEYS_BY_TABLE = {

@@ -45,8 +45,8 @@ def build_random_member(random):
 
 
 class MemberSimulation:
-    def __init__(self, catalogue, random):
-        self.catalogue = catalogue
+    def __init__(self, videos, random):
+        self.videos = videos
         self.random = random
         self.member = build_random_member(random)
         self.efforts = random.choice([[1, 2, 3], [2, 3, 3, 4], [4, 5, 5]])
@@ -66,7 +66,7 @@ class MemberSimulation:
             [Group.STRENGTH, Group.BALANCE], self.random.choice([0, 0, 0, 1, 2])
         )
         context = SelectionContext(
-            self.member, week_start, self.catalogue, self.history, favoured_groups
+            self.member, week_start, self.videos, self.history, favoured_groups
         )
         rows = self.generate_rows(context, [])
         self.trace.first_weeks.append((self.member, rows))

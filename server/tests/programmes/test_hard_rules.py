@@ -7,12 +7,13 @@ from hypothesis import strategies as st
 
 from goodstead.accounts.models import SESSION_MINUTES, Goal
 from goodstead.content.models import Condition, DisciplineId, Level, Posture
-from goodstead.programmes.alternatives import rank_gentler_videos
+from goodstead.programmes.alternatives import is_alternative
 from goodstead.programmes.groups import Group
 from goodstead.programmes.models import PainArea, PlannedSessionSource, PlannedSessionStatus
 from goodstead.programmes.plan import PastPick, PlanRow
 from goodstead.programmes.safety import Member
 from goodstead.programmes.selection import SelectionContext, select_week
+from goodstead.programmes.videos import VideoIndex
 from tests.programmes.builders import (
     FLAG_TIME,
     WEEK_START,
@@ -65,7 +66,9 @@ def contexts(draw):
         for video in draw(st.lists(st.sampled_from(catalogue), max_size=3))
     ]
     favoured_groups = draw(st.sets(st.sampled_from([Group.STRENGTH, Group.BALANCE])))
-    return SelectionContext(draw(members), WEEK_START, catalogue, history, favoured_groups)
+    return SelectionContext(
+        draw(members), WEEK_START, VideoIndex(catalogue), history, favoured_groups
+    )
 
 
 stored_rows = st.lists(
@@ -106,7 +109,7 @@ def test_first_row_repeats_last_week_only_to_avoid_an_empty_week(context):
 def test_week_is_full_if_two_disciplines_qualify(context):
     qualifying_disciplines = {
         video.discipline_id
-        for video in context.catalogue
+        for video in context.videos.by_id.values()
         if not list_broken_rules(video, context.member)
     }
 
@@ -129,5 +132,6 @@ def test_regeneration_keeps_finished_rows_and_adds_no_surplus(context, current_r
 @property_settings
 @given(contexts(), videos)
 def test_no_gentler_alternative_breaks_a_hard_rule(context, original):
-    for video in rank_gentler_videos(original, context.member, context.catalogue):
-        assert list_broken_rules(video, context.member) == []
+    for video in context.videos.by_id.values():
+        if is_alternative(video, original, context.member, neighbours=()):
+            assert list_broken_rules(video, context.member) == []

@@ -10,8 +10,8 @@ from dev.seed.videos import seed_videos
 from goodstead.accounts.models import SESSION_MINUTES
 from goodstead.content.models import Level
 from goodstead.extensions import db
-from goodstead.programmes.queries import load_catalogue
 from goodstead.programmes.selection import SelectionContext, select_week
+from goodstead.programmes.videos import VideoIndex, load_videos
 from tests.programmes.builders import (
     WEEK_START,
     build_member,
@@ -26,18 +26,18 @@ WEEK_COUNT = 26
 
 
 @pytest.fixture(scope="module")
-def sample_catalogue(migrated_app):
+def sample_videos(migrated_app):
     with migrated_app.app_context():
         seed_videos()
-        catalogue = [SimpleNamespace(**row._mapping) for row in load_catalogue()]
+        videos = VideoIndex(SimpleNamespace(**row._mapping) for row in load_videos())
         db.session.rollback()
-    return catalogue
+    return videos
 
 
 @pytest.fixture(scope="module")
-def traces(sample_catalogue):
+def traces(sample_videos):
     return [
-        MemberSimulation(sample_catalogue, Random(seed)).run(WEEK_COUNT)
+        MemberSimulation(sample_videos, Random(seed)).run(WEEK_COUNT)
         for seed in range(MEMBER_COUNT)
     ]
 
@@ -55,7 +55,7 @@ def regular_subscriber_weeks(traces):
 
 
 @pytest.mark.parametrize("is_subscriber", [True, False])
-def test_every_profile_gets_a_full_playable_week(sample_catalogue, is_subscriber):
+def test_every_profile_gets_a_full_playable_week(sample_videos, is_subscriber):
     condition_sets = [
         conditions
         for condition_count in range(len(CONDITIONS) + 1)
@@ -71,7 +71,7 @@ def test_every_profile_gets_a_full_playable_week(sample_catalogue, is_subscriber
             is_subscriber=is_subscriber,
         )
 
-        rows = select_week(SelectionContext(member, WEEK_START, sample_catalogue))
+        rows = select_week(SelectionContext(member, WEEK_START, sample_videos))
 
         playable_rows = [
             row for row in rows if row.video.media_key and not list_broken_rules(row.video, member)

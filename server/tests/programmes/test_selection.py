@@ -7,6 +7,7 @@ from goodstead.content.models import DisciplineId, Level
 from goodstead.programmes.groups import Group
 from goodstead.programmes.plan import PastPick
 from goodstead.programmes.selection import SelectionContext, select_week
+from goodstead.programmes.videos import VideoIndex
 from tests.programmes.builders import WEEK_START, FakeVideo, build_member, get_disciplines
 
 CATALOGUE = [FakeVideo(discipline_id) for discipline_id in [*DisciplineId] * 2]
@@ -14,7 +15,9 @@ CATALOGUE = [FakeVideo(discipline_id) for discipline_id in [*DisciplineId] * 2]
 
 def select_rows(catalogue=CATALOGUE, history=(), favoured_groups=(), **member_fields):
     member = build_member(**member_fields)
-    return select_week(SelectionContext(member, WEEK_START, catalogue, history, favoured_groups))
+    return select_week(
+        SelectionContext(member, WEEK_START, VideoIndex(catalogue), history, favoured_groups)
+    )
 
 
 def select_weeks(week_count, **member_fields):
@@ -23,7 +26,7 @@ def select_weeks(week_count, **member_fields):
     history = []
     for week_index in range(week_count):
         week_start = WEEK_START + timedelta(weeks=week_index)
-        rows = select_week(SelectionContext(member, week_start, CATALOGUE, history))
+        rows = select_week(SelectionContext(member, week_start, VideoIndex(CATALOGUE), history))
         history += [PastPick(week_start, row.video.id, row.video.discipline_id) for row in rows]
     return [pick.discipline_id for pick in history]
 

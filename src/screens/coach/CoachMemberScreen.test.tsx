@@ -64,7 +64,7 @@ beforeEach(async () => {
   apiMock.onGet(`/members/${member.id}`).reply(200, member);
   apiMock
     .onGet(`/members/${member.id}/safe-videos`)
-    .reply(200, {items: [safeVideo]});
+    .reply(200, {items: [safeVideo], nextCursor: null});
   serveProgramme(1, [createSession('Knees', 'done'), createSession('Hips')]);
   await renderApp({user: createUser({role: 'coach', threadId: null})});
   await navigateTo('CoachMember', {memberId: member.id});
@@ -115,6 +115,21 @@ test('an addition is saved', async () => {
   await pickSafeVideo('Add a session');
 
   expect(await saveProgramme()).toMatchObject({additions: [safeVideo.id]});
+});
+
+test('the picker shows the server’s matches for a search', async () => {
+  const items = [createContentItem({title: 'Steady steps'})];
+  apiMock
+    .onGet(`/members/${member.id}/safe-videos`)
+    .reply(({params}) => [
+      200,
+      {items: params.search === 'steps' ? items : [], nextCursor: null},
+    ]);
+  await pressButton('Add a session');
+
+  await fillField('Search videos', 'steps');
+
+  expect(await screen.findByText('Steady steps')).toBeOnTheScreen();
 });
 
 test('a removal is saved', async () => {

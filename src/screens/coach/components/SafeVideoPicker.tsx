@@ -1,35 +1,20 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {MemberDetail} from '../../../api/coach';
 import type {ContentItem} from '../../../api/content';
 import {Button} from '../../../components/Button';
+import {NextPageButton} from '../../../components/NextPageButton';
 import {QueryFallback} from '../../../components/QueryFallback';
 import {SearchField} from '../../../components/SearchField';
 import {Sheet} from '../../../components/Sheet';
+import {StaleDataBanner} from '../../../components/StaleDataBanner';
 import {Text} from '../../../components/Text';
 import {useSafeVideosQuery} from '../../../hooks/coachQueries';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {getFirstName} from '../../../utils/text';
-import {
-  createSearchIndex,
-  DEFAULT_FILTERS,
-  filterVideos,
-} from '../../../utils/videoFilters';
 import type {DraftRow} from '../programmeDraft';
 import {SafeVideoRow} from './SafeVideoRow';
-
-const PAGE_SIZE = 12;
-
-/** Puts the videos that fit the member's session length first, and sorts each part by title. */
-function sortVideos(videos: ContentItem[], sessionMinutes: number) {
-  const isTooLong = ({durationSec}: ContentItem) =>
-    Number((durationSec ?? 0) > sessionMinutes * 60);
-  return [...videos].sort(
-    (first, second) =>
-      isTooLong(first) - isTooLong(second) ||
-      first.title.localeCompare(second.title),
-  );
-}
 
 interface SafeVideoPickerProps {
   member: MemberDetail;
@@ -50,17 +35,13 @@ export function SafeVideoPicker({
   onClose,
 }: SafeVideoPickerProps) {
   const {t} = useTranslation(['coach', 'common']);
-  const {displayName, sessionMinutes, conditions} = member.profile;
-  const query = useSafeVideosQuery(member.id);
   const [searchText, setSearchText] = useState('');
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const searchIndex = useMemo(
-    () => createSearchIndex(sortVideos(query.data ?? [], sessionMinutes)),
-    [query.data, sessionMinutes],
-  );
-  const filters = {...DEFAULT_FILTERS, searchText};
-  const {videos} = filterVideos(searchIndex, filters, conditions);
-  const title = t('picker.title', {name: getFirstName(displayName)});
+  const search = useDebouncedValue(searchText.trim());
+  const query = useSafeVideosQuery(member.id, search);
+  const videos = query.data;
+  const title = t('picker.title', {
+    name: getFirstName(member.profile.displayName),
+  });
 
   const footer = (
     <>
@@ -92,34 +73,25 @@ export function SafeVideoPicker({
         value={searchText}
         onChangeText={setSearchText}
       />
-      {!query.data && (
+      <StaleDataBanner query={query} offlineMessage={t('offline')} />
+      {!videos && (
         <QueryFallback query={query} errorTitle={t('picker.loadError')} />
       )}
-      {query.data && videos.length === 0 && (
+      {videos?.length === 0 && (
         <Text color="textSecondary">{t('picker.noMatch')}</Text>
       )}
       <View role="radiogroup" aria-label={title} className="gap-1">
-        {videos.slice(0, visibleCount).map(video => (
+        {videos?.map(video => (
           <SafeVideoRow
             key={video.id}
             video={video}
             isSelected={video.id === row?.video.id}
             isPlanned={plannedVideoIds.includes(video.id)}
-            hasRaisedFlag={member.flags.some(
-              flag => flag.contentId === video.id,
-            )}
             onPress={() => onSelect(video)}
           />
         ))}
       </View>
-      {videos.length > visibleCount && (
-        <Button
-          isSmall
-          variant="soft"
-          label={t('showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <NextPageButton query={query} label={t('showMore')} />
     </Sheet>
   );
 }

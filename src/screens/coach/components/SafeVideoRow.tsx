@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {ContentItem} from '../../../api/content';
@@ -13,7 +12,6 @@ interface SafeVideoRowProps {
   video: ContentItem;
   isSelected: boolean;
   isPlanned: boolean;
-  hasRaisedFlag: boolean;
   onPress(): void;
 }
 
@@ -21,7 +19,6 @@ export function SafeVideoRow({
   video,
   isSelected,
   isPlanned,
-  hasRaisedFlag,
   onPress,
 }: SafeVideoRowProps) {
   const {t} = useTranslation('coach');
@@ -41,9 +38,6 @@ export function SafeVideoRow({
           {formatSessionDetails(video)}
         </Text>
         {isPlanned && <Badge label={t('picker.planned')} />}
-        {hasRaisedFlag && (
-          <Badge tone="danger" icon={Flag} label={t('picker.raisedFlag')} />
-        )}
       </View>
       <SelectionMark shape="radio" isSelected={isSelected} />
     </Pressable>

@@ -1,0 +1,63 @@
+"""The videos from which a coach chooses a member's sessions."""
+
+import re
+import unicodedata
+import uuid
+from collections.abc import Iterable, Iterator, Sequence
+from functools import lru_cache
+from itertools import dropwhile, islice
+
+from sqlalchemy import select
+
+from goodstead.content.models import Discipline
+from goodstead.pagination import Page
+from goodstead.programmes import generation, queries
+from goodstead.programmes.safety import Video, is_available
+from goodstead.programmes.videos import VideoIndex, get_video_index
+from goodstead.statements import execute_statement
+
+# Combining accents, and apostrophes, whose shape depends on the keyboard.
+IGNORED_CHARACTER = re.compile("[\u0300-\u036f'\u2019]")
+
+
+def normalise_search_text(text: str) -> str:
+    return IGNORED_CHARACTER.sub("", unicodedata.normalize("NFD", text)).casefold()
+
+
+@lru_cache(maxsize=1)
+def build_search_entries(videos: VideoIndex) -> list[tuple[str, Video]]:
+    """Return each video with the normalised text of its title and discipline, sorted by title."""
+    names = {row.id: row.name for row in execute_statement(select(Discipline.id, Discipline.name))}
+    entries = [
+        (normalise_search_text(f"{video.title} {names.get(video.discipline_id, '')}"), video)
+        for video in videos.by_id.values()
+    ]
+    return sorted(entries, key=lambda entry: (entry[0], entry[1].id))
+
+
+def search_videos(search: str) -> list[Video]:
+    entries = build_search_entries(get_video_index())
+    for word in normalise_search_text(search).split():
+        entries = [entry for entry in entries if word in entry[0]]
+    return [video for _, video in entries]
+
+
+def order_by_fit(videos: Sequence[Video], max_duration_sec: int) -> Iterator[Video]:
+    # A draft has no duration until its file is processed.
+    yield from (video for video in videos if (video.duration_sec or 0) <= max_duration_sec)
+    yield from (video for video in videos if (video.duration_sec or 0) > max_duration_sec)
+
+
+def list_safe_videos(
+    member_id: uuid.UUID, search: str, cursor: uuid.UUID | None, limit: int
+) -> Page[Video]:
+    """List by title the videos that fit the member's session length, and then the longer ones.
+
+    `cursor` is the id of the last video of the previous page.
+    """
+    member = generation.load_member(queries.load_profile_with_programme(member_id))
+    videos: Iterable[Video] = order_by_fit(search_videos(search), member.session_minutes * 60)
+    if cursor:
+        videos = islice(dropwhile(lambda video: video.id != cursor, videos), 1, None)
+    rows = list(islice((video for video in videos if is_available(video, member)), limit + 1))
+    return Page(rows[:limit], str(rows[limit - 1].id) if len(rows) > limit else None)

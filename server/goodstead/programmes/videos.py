@@ -1,0 +1,70 @@
+"""Every video's metadata, which each process keeps until the catalogue changes.
+
+The safety rules are Python functions, so without this cache each use of them would load a share
+of the catalogue.
+"""
+
+import uuid
+from collections.abc import Iterable, Sequence
+from functools import lru_cache
+from typing import Any
+
+from sqlalchemy import and_, bindparam, select
+
+from goodstead.clock import get_current_time
+from goodstead.content.catalogue import get_catalogue_version
+from goodstead.content.models import ContentItem, ContentKind, DisciplineId
+from goodstead.programmes.safety import Video
+from goodstead.statements import execute_statement
+
+IS_VIDEO = ContentItem.kind == ContentKind.VIDEO
+# The `Video` protocol, and the metadata that a response needs.
+VIDEO_COLUMNS = [
+    ContentItem.id,
+    ContentItem.kind,
+    ContentItem.title,
+    ContentItem.summary,
+    ContentItem.media_key,
+    ContentItem.poster_key,
+    ContentItem.duration_sec,
+    ContentItem.page_count,
+    ContentItem.discipline_id,
+    ContentItem.space_id,
+    ContentItem.level,
+    ContentItem.contraindications,
+    ContentItem.equipment,
+    ContentItem.posture,
+    ContentItem.floor_work,
+    ContentItem.premium,
+    ContentItem.is_new,
+    ContentItem.published_at,
+    and_(IS_VIDEO, ContentItem.is_visible_at(bindparam("now"))).label("is_published"),
+]
+SELECT_VIDEOS = select(*VIDEO_COLUMNS).where(IS_VIDEO)
+
+
+class VideoIndex:
+    """Videos by id and by discipline. Requests share an instance, so they must not change it."""
+
+    def __init__(self, videos: Iterable[Video]) -> None:
+        self.by_id: dict[uuid.UUID, Video] = {video.id: video for video in videos}
+        self.by_discipline: dict[DisciplineId | None, list[Video]] = {
+            discipline_id: [] for discipline_id in [*DisciplineId, None]
+        }
+        for video in self.by_id.values():
+            self.by_discipline[video.discipline_id].append(video)
+
+
+def load_videos() -> Sequence[Any]:
+    return execute_statement(SELECT_VIDEOS, {"now": get_current_time()}).all()
+
+
+@lru_cache(maxsize=1)
+def load_video_index(version: str) -> VideoIndex:
+    """`version` is the cache key."""
+    return VideoIndex(load_videos())
+
+
+def get_video_index() -> VideoIndex:
+    """Return the current videos, including the unpublished ones that earlier weeks refer to."""
+    return load_video_index(get_catalogue_version())
