@@ -72,7 +72,13 @@ def add_programme(week: CurrentWeek, week_start: date, rows: list[PlanRow]) -> P
         week_start=week_start,
         inputs=generation.describe_inputs(week),
         sessions=[
-            PlannedSession(content_id=row.video.id, order=order, reasons=row.reasons)
+            PlannedSession(
+                user_id=week.record.user_id,
+                week_start=week_start,
+                content_id=row.video.id,
+                order=order,
+                reasons=row.reasons,
+            )
             for order, row in enumerate(rows, start=1)
         ],
     )

@@ -6,7 +6,7 @@ from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
 from goodstead.coaching import chat, directory, email_preferences, inbox, members, schemas
 from goodstead.coaching.models import EmailPreferences
-from goodstead.pagination import Cursor, Page, PageQuerySchema
+from goodstead.pagination import Cursor, Page, PageQuerySchema, SearchQuerySchema
 from goodstead.write_limit import limit_writes
 
 blueprint = Blueprint("coaching", __name__)
@@ -77,7 +77,7 @@ def list_waiting_threads(cursor: Cursor | None, limit: int) -> Page[Any]:
 
 @blueprint.get("/members")
 @require_role(Role.COACH)
-@blueprint.arguments(schemas.MemberSearchSchema, location="query")
+@blueprint.arguments(SearchQuerySchema, location="query")
 @blueprint.response(200, schemas.MemberPageSchema)
 def search_members(search: str, cursor: uuid.UUID | None, limit: int) -> Page[Any]:
     return directory.search_members(search, cursor, limit)

@@ -2,7 +2,6 @@ from marshmallow import fields
 
 from goodstead.accounts.schemas import ProfileSchema
 from goodstead.content.models import Level
-from goodstead.pagination import PageQuerySchema
 from goodstead.programmes.models import FollowUpAnswer, PainArea, PainFlagKind
 from goodstead.schemas import RequestSchema, ResponseSchema, Text
 
@@ -14,11 +13,6 @@ class MessageInputSchema(RequestSchema):
 
 class LastMessageSchema(RequestSchema):
     last_message_id = fields.UUID(required=True)
-
-
-class MemberSearchSchema(PageQuerySchema):
-    search = Text(min_length=0, max_length=254, load_default="")
-    cursor = fields.UUID(load_default=None, allow_none=False)  # type: ignore[assignment]
 
 
 class EmailPreferencesSchema(ResponseSchema):

@@ -3,10 +3,15 @@ import uuid
 from datetime import datetime
 from functools import cached_property
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, literal_column
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, Text, and_, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goodstead.database import Base, UpdateTime, UuidPrimaryKey
+
+# An item's title, length or kind, and discipline or space, without case and accents.
+SEARCH_TEXT = literal_column(
+    "get_content_search_text(title, kind, duration_sec, discipline_id, space_id)", Text
+)
 
 
 class Level(enum.StrEnum):
@@ -113,9 +118,7 @@ class ContentItem(Base):
         Index(None, "status", "updated_at", "id"),
         Index(
             "ix_content_items_search",
-            literal_column(
-                "get_content_search_text(title, kind, duration_sec, discipline_id, space_id)"
-            ).label("search_text"),
+            SEARCH_TEXT.label("search_text"),
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),

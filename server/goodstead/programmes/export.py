@@ -4,7 +4,7 @@ import uuid
 from typing import Any
 
 from marshmallow import fields
-from sqlalchemy import select
+from sqlalchemy import Executable, bindparam, func, select
 
 from goodstead.content.models import ContentItem
 from goodstead.extensions import db
@@ -12,25 +12,11 @@ from goodstead.programmes.models import (
     FollowUpAnswer,
     PainFlag,
     PlannedSession,
-    Programme,
     SessionLog,
 )
 from goodstead.programmes.schemas import FlagReceiptSchema, SessionLogSchema
-from goodstead.schemas import ResponseSchema
-
-
-class ExportedPlannedSessionSchema(ResponseSchema):
-    id = fields.UUID()
-    week_start = fields.Date()
-    order = fields.Integer()
-    title = fields.String()
-    status = fields.String()
-    source = fields.String()
-    reasons = fields.List(fields.String())
-
-
-class ExportedSessionLogSchema(SessionLogSchema):
-    title = fields.String()
+from goodstead.schemas import convert_to_camel_case
+from goodstead.statements import execute_statement
 
 
 class ExportedPainFlagSchema(FlagReceiptSchema):
@@ -41,25 +27,42 @@ class ExportedPainFlagSchema(FlagReceiptSchema):
     resolution_note = fields.String(allow_none=True)
 
 
+def select_history(
+    model: type[PlannedSession | SessionLog], names: list[str], *ordering: Any
+) -> Executable:
+    """Select one JSON array of the member's rows: the columns in `names`, and the video's title.
+
+    The history is the part of an export that grows, and PostgreSQL serialises it several times
+    faster than marshmallow.
+    """
+    rows = (
+        select(
+            *(getattr(model, name).label(convert_to_camel_case(name)) for name in names),
+            select(ContentItem.title).where(ContentItem.id == model.content_id).label("title"),
+        )
+        .where(model.user_id == bindparam("user_id"))
+        .order_by(*ordering)
+        .subquery()
+    )
+    return select(func.json_agg(rows.table_valued()))
+
+
+SELECT_PLANNED_SESSIONS = select_history(
+    PlannedSession,
+    ["id", "week_start", "order", "status", "source", "reasons"],
+    PlannedSession.week_start,
+    PlannedSession.order,
+)
+SELECT_LOGS = select_history(SessionLog, list(SessionLogSchema().fields), SessionLog.completed_at)
+
+
 def export_programmes_data(user_id: uuid.UUID) -> dict[str, Any]:
-    planned_sessions = db.session.execute(
-        select(PlannedSession.__table__, Programme.week_start, ContentItem.title)
-        .join_from(PlannedSession, Programme)
-        .join(ContentItem)
-        .where(Programme.user_id == user_id)
-        .order_by(Programme.week_start, PlannedSession.order)
-    )
-    logs = db.session.execute(
-        select(SessionLog.__table__, ContentItem.title)
-        .join_from(SessionLog, ContentItem)
-        .where(SessionLog.user_id == user_id)
-        .order_by(SessionLog.completed_at)
-    )
+    parameters = {"user_id": user_id}
     flags = db.session.scalars(
         select(PainFlag).where(PainFlag.user_id == user_id).order_by(PainFlag.created_at)
     )
     return {
-        "plannedSessions": ExportedPlannedSessionSchema().dump(planned_sessions, many=True),
-        "sessionLogs": ExportedSessionLogSchema().dump(logs, many=True),
+        "plannedSessions": execute_statement(SELECT_PLANNED_SESSIONS, parameters).scalar() or [],
+        "sessionLogs": execute_statement(SELECT_LOGS, parameters).scalar() or [],
         "painFlags": ExportedPainFlagSchema().dump(flags, many=True),
     }

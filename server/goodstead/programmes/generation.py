@@ -151,7 +151,7 @@ def generate_week(week: CurrentWeek) -> None:
     )
     db.session.add(programme)
     db.session.flush()
-    save_plan_rows(programme.id, select_rows(week, removed_count=0))
+    save_plan_rows(programme.id, user_id, week.week_start, select_rows(week, removed_count=0))
 
 
 def select_rows(week: CurrentWeek, removed_count: int) -> list[PlanRow]:
@@ -177,7 +177,7 @@ def reuse_row_ids(rows: list[PlanRow], previous_rows: list[PlanRow]) -> list[Pla
 
 def save_revision(week: CurrentWeek, rows: list[PlanRow], **programme_values: Any) -> None:
     """Store `rows` as the next version of a locked week."""
-    save_plan_rows(week.record.programme_id, rows)
+    save_plan_rows(week.record.programme_id, week.record.user_id, week.week_start, rows)
     update_programme(
         week, version=week.record.version + 1, inputs=describe_inputs(week), **programme_values
     )

@@ -79,11 +79,24 @@ class Programme(Base):
 
 class PlannedSession(Base):
     __tablename__ = "planned_sessions"
+    __table_args__ = (
+        # A member's rows are spread over the table, so the index holds what is read of them.
+        Index(
+            "ix_planned_sessions_history",
+            "user_id",
+            "week_start",
+            "order",
+            postgresql_include=["id", "content_id", "status", "source", "reasons"],
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     programme_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("programmes.id", ondelete="CASCADE"), index=True
     )
+    # Copies of the programme's columns, which never change.
+    user_id: Mapped[uuid.UUID]
+    week_start: Mapped[date]
     content_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("content_items.id"))
     order: Mapped[int]
     status: Mapped[PlannedSessionStatus] = mapped_column(default=PlannedSessionStatus.PLANNED)
@@ -99,13 +112,21 @@ class SessionLog(Base):
 
     __tablename__ = "session_logs"
     __table_args__ = (
-        # A member's logs are spread over the table, so the index holds what the screens read.
+        # A member's logs are spread over the table, so the index holds every column.
         Index(
             "ix_session_logs_history",
             "user_id",
             "completed_at",
             "id",
-            postgresql_include=["content_id", "stopped_early", "active_seconds", "effort", "pain"],
+            postgresql_include=[
+                "content_id",
+                "stopped_early",
+                "active_seconds",
+                "effort",
+                "pain",
+                "pain_area",
+                "planned_session_id",
+            ],
         ),
         CheckConstraint("effort BETWEEN 1 AND 5", name="effort"),
         CheckConstraint("pain BETWEEN 0 AND 10", name="pain"),

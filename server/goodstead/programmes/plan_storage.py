@@ -2,6 +2,7 @@
 
 import uuid
 from collections.abc import Sequence
+from datetime import date
 
 from sqlalchemy import bindparam, delete, update
 from sqlalchemy.dialects.postgresql import insert
@@ -25,7 +26,9 @@ UPSERT_ROW = INSERT_ROW.on_conflict_do_update(
 UPDATE_ROW = update(PlannedSession).where(PlannedSession.id == bindparam("row_id"))
 
 
-def save_plan_rows(programme_id: uuid.UUID, rows: Sequence[PlanRow]) -> None:
+def save_plan_rows(
+    programme_id: uuid.UUID, user_id: uuid.UUID, week_start: date, rows: Sequence[PlanRow]
+) -> None:
     """Make `rows` the programme's sessions."""
     kept_ids = [row.id for row in rows if row.id]
     execute_statement(DELETE_OTHER_ROWS, {"programme_id": programme_id, "kept_ids": kept_ids})
@@ -33,6 +36,8 @@ def save_plan_rows(programme_id: uuid.UUID, rows: Sequence[PlanRow]) -> None:
         {
             "id": row.id or uuid.uuid4(),
             "programme_id": programme_id,
+            "user_id": user_id,
+            "week_start": week_start,
             "content_id": row.video.id,
             "order": order,
             "status": row.status,

@@ -107,13 +107,14 @@ SELECT_LOGS = (
     .limit(MAX_LOG_COUNT)
 )
 SELECT_HISTORY = (
-    select(Programme.week_start, PlannedSession.content_id)
-    .join_from(Programme, PlannedSession)
+    select(PlannedSession.week_start, PlannedSession.content_id)
     .where(
-        Programme.user_id == USER_ID,
-        Programme.week_start.between(bindparam("first_week_start"), bindparam("last_week_start")),
+        PlannedSession.user_id == USER_ID,
+        PlannedSession.week_start.between(
+            bindparam("first_week_start"), bindparam("last_week_start")
+        ),
     )
-    .order_by(Programme.week_start, PlannedSession.order)
+    .order_by(PlannedSession.week_start, PlannedSession.order)
 )
 
 

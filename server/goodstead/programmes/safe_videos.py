@@ -1,43 +1,33 @@
 """The videos from which a coach chooses a member's sessions."""
 
-import re
-import unicodedata
 import uuid
 from collections.abc import Iterable, Iterator, Sequence
 from functools import lru_cache
 from itertools import dropwhile, islice
 
-from sqlalchemy import select
+from sqlalchemy import Text, bindparam, func, select
 
-from goodstead.content.models import Discipline
+from goodstead.content.models import SEARCH_TEXT, ContentItem
 from goodstead.pagination import Page
 from goodstead.programmes import generation, queries
 from goodstead.programmes.safety import Video, is_available
 from goodstead.programmes.videos import VideoIndex, get_video_index
 from goodstead.statements import execute_statement
 
-# Combining accents, and apostrophes, whose shape depends on the keyboard.
-IGNORED_CHARACTER = re.compile("[\u0300-\u036f'\u2019]")
-
-
-def normalise_search_text(text: str) -> str:
-    return IGNORED_CHARACTER.sub("", unicodedata.normalize("NFD", text)).casefold()
+SELECT_NORMALIZED_TEXT = select(func.normalize_search_text(bindparam("text", type_=Text)))
+SELECT_SEARCH_TEXTS = select(SEARCH_TEXT, ContentItem.id).order_by(SEARCH_TEXT, ContentItem.id)
 
 
 @lru_cache(maxsize=1)
-def build_search_entries(videos: VideoIndex) -> list[tuple[str, Video]]:
-    """Return each video with the normalised text of its title and discipline, sorted by title."""
-    names = {row.id: row.name for row in execute_statement(select(Discipline.id, Discipline.name))}
-    entries = [
-        (normalise_search_text(f"{video.title} {names.get(video.discipline_id, '')}"), video)
-        for video in videos.by_id.values()
-    ]
-    return sorted(entries, key=lambda entry: (entry[0], entry[1].id))
+def load_search_entries(videos: VideoIndex) -> list[tuple[str, Video]]:
+    """Return each video with its search text, sorted by title."""
+    rows = execute_statement(SELECT_SEARCH_TEXTS)
+    return [(text, videos.by_id[item_id]) for text, item_id in rows if item_id in videos.by_id]
 
 
 def search_videos(search: str) -> list[Video]:
-    entries = build_search_entries(get_video_index())
-    for word in normalise_search_text(search).split():
+    entries = load_search_entries(get_video_index())
+    for word in execute_statement(SELECT_NORMALIZED_TEXT, {"text": search}).scalar_one().split():
         entries = [entry for entry in entries if word in entry[0]]
     return [video for _, video in entries]
 

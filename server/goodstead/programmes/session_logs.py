@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import and_, bindparam, insert, or_, select, update
+from sqlalchemy import bindparam, insert, select, update
 
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem, ContentKind
@@ -16,7 +16,6 @@ from goodstead.programmes.models import (
     PainArea,
     PlannedSession,
     PlannedSessionStatus,
-    Programme,
     SessionLog,
 )
 from goodstead.programmes.weeks import get_week_start
@@ -25,27 +24,20 @@ from goodstead.statements import execute_statement
 SELECT_VIDEO_DURATION = select(ContentItem.duration_sec).where(
     ContentItem.id == bindparam("content_id"), ContentItem.kind == ContentKind.VIDEO
 )
-SELECT_PLANNED_VIDEO_ID = (
-    select(PlannedSession.content_id)
-    .join(Programme)
-    .where(
-        PlannedSession.id == bindparam("planned_session_id"),
-        Programme.user_id == bindparam("user_id"),
-    )
+SELECT_PLANNED_VIDEO_ID = select(PlannedSession.content_id).where(
+    PlannedSession.id == bindparam("planned_session_id"),
+    PlannedSession.user_id == bindparam("user_id"),
 )
 IS_NAMED_ROW = PlannedSession.id == bindparam("planned_session_id")
 # The row that the app named, else a row of the same video in the week of the completion.
 SELECT_ROW_TO_COMPLETE = (
     select(PlannedSession.id)
-    .join(Programme)
     .where(
-        Programme.user_id == bindparam("member_id"),
+        PlannedSession.user_id == bindparam("member_id"),
         PlannedSession.content_id == bindparam("video_id"),
         PlannedSession.status != PlannedSessionStatus.DONE,
-        or_(
-            Programme.week_start == bindparam("completion_week_start"),
-            and_(IS_NAMED_ROW, Programme.week_start > bindparam("completion_week_start")),
-        ),
+        PlannedSession.week_start >= bindparam("completion_week_start"),
+        IS_NAMED_ROW | (PlannedSession.week_start == bindparam("completion_week_start")),
     )
     .order_by(
         IS_NAMED_ROW.desc(),

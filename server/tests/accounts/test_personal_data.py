@@ -68,7 +68,13 @@ def create_exercise_rows(user_id):
     now, content_id = get_current_time(), ContentItemFactory().id
     programme = add_row(Programme(user_id=user_id, week_start=date(2027, 1, 4)))
     planned_session = add_row(
-        PlannedSession(programme_id=programme.id, content_id=content_id, order=0)
+        PlannedSession(
+            programme_id=programme.id,
+            user_id=user_id,
+            week_start=programme.week_start,
+            content_id=content_id,
+            order=0,
+        )
     )
     log = add_row(
         SessionLog(
