@@ -3,6 +3,7 @@
 import uuid
 from typing import Any
 
+import orjson
 from marshmallow import fields
 from sqlalchemy import select
 
@@ -56,8 +57,9 @@ def export_accounts_data(user_id: uuid.UUID) -> dict[str, Any]:
     }
 
 
-def export_member_data(user_id: uuid.UUID) -> dict[str, Any]:
-    return {
+def export_member_data(user_id: uuid.UUID) -> bytes:
+    """Return a JSON object. orjson embeds the parts that PostgreSQL has already serialised."""
+    data = {
         "exportedAt": get_current_time().isoformat(),
         **export_accounts_data(user_id),
         **export_billing_data(user_id),
@@ -66,3 +68,4 @@ def export_member_data(user_id: uuid.UUID) -> dict[str, Any]:
         **export_programmes_data(user_id),
         **export_progress_data(user_id),
     }
+    return orjson.dumps(data)

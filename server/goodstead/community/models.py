@@ -78,11 +78,12 @@ ItemModel = type[Post] | type[Comment]
 
 class Like(Base):
     __tablename__ = "likes"
+    __table_args__ = (Index(None, "user_id", "post_id"),)
 
     post_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("posts.id", ondelete="CASCADE"), primary_key=True
     )
-    user_id: Mapped[OwnerId] = mapped_column(primary_key=True, index=True)
+    user_id: Mapped[OwnerId] = mapped_column(primary_key=True)
 
 
 class Report(Base):

@@ -3,8 +3,9 @@
 import uuid
 from typing import Any
 
+import orjson
 from marshmallow import fields
-from sqlalchemy import Executable, bindparam, func, select
+from sqlalchemy import Executable, Text, bindparam, cast, func, select
 
 from goodstead.content.models import ContentItem
 from goodstead.extensions import db
@@ -44,7 +45,7 @@ def select_history(
         .order_by(*ordering)
         .subquery()
     )
-    return select(func.json_agg(rows.table_valued()))
+    return select(func.coalesce(cast(func.json_agg(rows.table_valued()), Text), "[]"))
 
 
 SELECT_PLANNED_SESSIONS = select_history(
@@ -56,13 +57,16 @@ SELECT_PLANNED_SESSIONS = select_history(
 SELECT_LOGS = select_history(SessionLog, list(SessionLogSchema().fields), SessionLog.completed_at)
 
 
+def fetch_json(statement: Executable, user_id: uuid.UUID) -> orjson.Fragment:
+    return orjson.Fragment(execute_statement(statement, {"user_id": user_id}).scalar_one())
+
+
 def export_programmes_data(user_id: uuid.UUID) -> dict[str, Any]:
-    parameters = {"user_id": user_id}
     flags = db.session.scalars(
         select(PainFlag).where(PainFlag.user_id == user_id).order_by(PainFlag.created_at)
     )
     return {
-        "plannedSessions": execute_statement(SELECT_PLANNED_SESSIONS, parameters).scalar() or [],
-        "sessionLogs": execute_statement(SELECT_LOGS, parameters).scalar() or [],
+        "plannedSessions": fetch_json(SELECT_PLANNED_SESSIONS, user_id),
+        "sessionLogs": fetch_json(SELECT_LOGS, user_id),
         "painFlags": ExportedPainFlagSchema().dump(flags, many=True),
     }

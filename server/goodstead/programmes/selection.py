@@ -165,15 +165,16 @@ def alternate_goal_disciplines(
 def choose_video(
     context: SelectionContext, picks: list[PastPick], videos: Iterable[Video]
 ) -> Video:
-    member = context.member
+    min_duration_sec = context.member.session_minutes * 60 / 2
+    recent_week_start = context.week_start - REPEAT_INTERVAL
     last_weeks = {pick.video_id: pick.week_start for pick in picks}
     last_indexes = get_last_indexes(pick.video_id for pick in picks)
     return min(
         videos,
         key=lambda video: (
             last_weeks.get(video.id) == context.week_start,
-            video.duration_sec < member.session_minutes * 60 / 2,
-            last_weeks.get(video.id, date.min) >= context.week_start - REPEAT_INTERVAL,
+            video.duration_sec < min_duration_sec,
+            last_weeks.get(video.id, date.min) >= recent_week_start,
             -video.level.rank,
             last_indexes.get(video.id, NEVER_PLANNED),
             video.title,

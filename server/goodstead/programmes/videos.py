@@ -7,6 +7,7 @@ of the catalogue.
 import uuid
 from collections.abc import Iterable, Sequence
 from functools import lru_cache
+from types import SimpleNamespace
 from typing import Any
 
 from sqlalchemy import and_, bindparam, select
@@ -56,7 +57,9 @@ class VideoIndex:
 
 
 def load_videos() -> Sequence[Any]:
-    return execute_statement(SELECT_VIDEOS, {"now": get_current_time()}).all()
+    rows = execute_statement(SELECT_VIDEOS, {"now": get_current_time()})
+    # Selection reads each attribute many times, which is slow on a Row.
+    return [SimpleNamespace(**row._mapping) for row in rows]
 
 
 @lru_cache(maxsize=1)

@@ -34,6 +34,15 @@ SELECT_LATEST_RESULTS = (
     .order_by(FitnessTestResult.measured_at.desc())
     .limit(MAX_RESULT_COUNT)
 )
+SELECT_RESULTS_BETWEEN = (
+    select(FitnessTestResult.kind, FitnessTestResult.score, FitnessTestResult.threshold)
+    .where(
+        FitnessTestResult.user_id == bindparam("user_id"),
+        FitnessTestResult.measured_at >= bindparam("start_time"),
+        FitnessTestResult.measured_at < bindparam("end_time"),
+    )
+    .order_by(FitnessTestResult.measured_at)
+)
 
 
 class CheckStatus(enum.StrEnum):
@@ -101,15 +110,12 @@ def record_result(
 
 def get_favoured_groups(user_id: uuid.UUID, week_start: date, time_zone: str) -> set[Group]:
     """Return the groups whose latest result in the week before `week_start` is below threshold."""
-    results = db.session.scalars(
-        select(FitnessTestResult)
-        .where(
-            FitnessTestResult.user_id == user_id,
-            FitnessTestResult.measured_at >= get_local_midnight(week_start - WEEK, time_zone),
-            FitnessTestResult.measured_at < get_local_midnight(week_start, time_zone),
-        )
-        .order_by(FitnessTestResult.measured_at)
-    )
+    parameters = {
+        "user_id": user_id,
+        "start_time": get_local_midnight(week_start - WEEK, time_zone),
+        "end_time": get_local_midnight(week_start, time_zone),
+    }
+    results = execute_statement(SELECT_RESULTS_BETWEEN, parameters)
     latest_results = {result.kind: result for result in results}
     return {
         FAVOURED_GROUPS[kind]

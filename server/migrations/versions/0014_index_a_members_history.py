@@ -35,9 +35,13 @@ def upgrade() -> None:
         postgresql_include=["id", "content_id", "status", "source", "reasons"],
     )
     replace_log_index([*LOG_COLUMNS, "pain_area", "planned_session_id"])
+    op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
+    op.create_index(op.f("ix_likes_user_id_post_id"), "likes", ["user_id", "post_id"])
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_likes_user_id_post_id"), table_name="likes")
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"])
     replace_log_index(LOG_COLUMNS)
     op.drop_index("ix_planned_sessions_history", table_name="planned_sessions")
     op.drop_column("planned_sessions", "week_start")

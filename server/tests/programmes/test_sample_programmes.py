@@ -2,7 +2,6 @@
 
 from itertools import combinations, product
 from random import Random
-from types import SimpleNamespace
 
 import pytest
 
@@ -29,7 +28,7 @@ WEEK_COUNT = 26
 def sample_videos(migrated_app):
     with migrated_app.app_context():
         seed_videos()
-        videos = VideoIndex(SimpleNamespace(**row._mapping) for row in load_videos())
+        videos = VideoIndex(load_videos())
         db.session.rollback()
     return videos
 

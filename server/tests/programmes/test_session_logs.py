@@ -7,7 +7,6 @@ from sqlalchemy import select
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentStatus
 from goodstead.extensions import db
-from goodstead.programmes.export import export_programmes_data
 from goodstead.programmes.models import PainFlag, SessionLog
 from tests.client import create_client, run_concurrently
 from tests.factories import ContentItemFactory, create_member
@@ -195,10 +194,10 @@ def test_invalid_rating_is_refused(member_client, session, name, value):
     assert (response.status_code, list(response.json["fieldErrors"])) == (422, [name])
 
 
-def test_export_holds_sessions_logs_and_flags(member, member_client, session):
+def test_export_holds_sessions_logs_and_flags(member_client, session):
     complete_session(member_client, session, pain=8, painArea="hip")
 
-    data = export_programmes_data(member.id)
+    data = member_client.get("/account/export").json
 
     assert [row["status"] for row in data["plannedSessions"]] == ["done", "planned", "planned"]
     assert [log["title"] for log in data["sessionLogs"]] == [session["content"]["title"]]

@@ -1,5 +1,6 @@
 """Every route against every role, and against another member's ids."""
 
+import json
 import re
 import uuid
 
@@ -64,7 +65,7 @@ def get_refusal_status(client, route, user):
 
 
 def export_records(member):
-    return {**export_member_data(member.id), "exportedAt": None}
+    return {**json.loads(export_member_data(member.id)), "exportedAt": None}
 
 
 def test_every_route_is_listed(app):

@@ -1,4 +1,4 @@
-from typing import Any
+from flask import Response
 
 from goodstead.accounts import deletion, export, passwords, rate_limits, service
 from goodstead.accounts.authentication import get_principal, require_role
@@ -29,8 +29,8 @@ def change_password(current_password: str, new_password: str) -> None:
 @blueprint.get("/account/export")
 @require_role(Role.MEMBER)
 @blueprint.response(200, description="A JSON object with one key for each kind of data.")
-def export_member_data() -> dict[str, Any]:
-    return export.export_member_data(get_principal().user_id)
+def export_member_data() -> Response:
+    return Response(export.export_member_data(get_principal().user_id), mimetype="application/json")
 
 
 @blueprint.delete("/account")
