@@ -245,7 +245,7 @@ export const libraryScenarios: ScreenScenarios = {
     await stallRequests(page, '/content/*');
     await openTool(page);
     await setOffline(page, true);
-    await expectText(page, 'Connect to download');
+    await expectText(page, 'will open by itself when you reconnect');
   },
   async 'tool-viewer-error'(page) {
     await page.route('**/media/**', route =>

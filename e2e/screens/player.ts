@@ -25,6 +25,13 @@ async function openPlayer(page: Page) {
   await waitForPlayback(page);
 }
 
+async function openLoadingPlayer(page: Page) {
+  const params = await signInWithSession(page);
+  await stallRequests(page, '/content/*');
+  await navigateTo(page, 'Player', params);
+  await expect(page.getByLabel('Loading the video')).toBeVisible();
+}
+
 export const playerScenarios: ScreenScenarios = {
   playing: openPlayer,
   async 'full-screen'(page) {
@@ -34,16 +41,10 @@ export const playerScenarios: ScreenScenarios = {
     await page.setViewportSize({width: 844, height: 390});
     await expect(page.getByText('Exit full screen')).toBeVisible();
   },
-  async loading(page) {
-    const params = await signInWithSession(page);
-    await stallRequests(page, '/content/*');
-    await navigateTo(page, 'Player', params);
-    await expect(page.getByLabel('Loading the video')).toBeVisible();
-  },
+  loading: openLoadingPlayer,
   async offline(page) {
-    const params = await signInWithSession(page);
+    await openLoadingPlayer(page);
     await setOffline(page, true);
-    await navigateTo(page, 'Player', params);
     await expect(page.getByText('The video will carry on')).toBeVisible();
   },
   async error(page) {

@@ -60,7 +60,7 @@ export const programmeScenarios: ScreenScenarios = {
     await openApp(page, seededAccounts.subscriber);
     await expectText(page, 'Up next');
     await setOffline(page, true);
-    await expectText(page, 'downloaded tools are still here');
+    await expectText(page, 'your downloads are still here');
   },
   async 'home-empty'(page) {
     const member = await createMember(page);

@@ -173,3 +173,8 @@ export function useMediaPlayback(
 }
 
 export type MediaPlayback = ReturnType<typeof useMediaPlayback>;
+
+/** Whether playback has stopped and will not resume by itself. */
+export function hasPlaybackFailed({status}: MediaPlayback): boolean {
+  return status === 'failed' || status === 'unavailable';
+}

@@ -70,11 +70,16 @@ export function formatTimeOfDay(time: string | number): string {
 }
 
 /** "11 to 17 January". dayjs parses the date `weekStart` as local time, never through UTC. */
-export function formatWeekRange(weekStart: string): string {
+export function formatWeekRange(
+  weekStart: string,
+  dateFormat = 'D MMMM',
+): string {
   const firstDay = dayjs(weekStart);
   const lastDay = firstDay.add(6, 'day');
   return t('time.range', {
-    start: firstDay.format(firstDay.isSame(lastDay, 'month') ? 'D' : 'D MMMM'),
-    end: lastDay.format('D MMMM'),
+    start: firstDay.format(
+      firstDay.isSame(lastDay, 'month') ? 'D' : dateFormat,
+    ),
+    end: lastDay.format(dateFormat),
   });
 }

@@ -4,11 +4,11 @@ import {View} from 'react-native';
 import {ArticleBody} from '../../components/ArticleBody';
 import {ContentImage} from '../../components/ContentImage';
 import {Divider} from '../../components/Divider';
-import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {PlaybackControls} from '../../components/PlaybackControls';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Text} from '../../components/Text';
+import {UnavailableContent} from '../../components/UnavailableContent';
 import {useCatalogueItem} from '../../hooks/contentQueries';
 import {useAudioPlayer} from '../../hooks/useAudioPlayer';
 import type {RootScreenProps} from '../../navigation/types';
@@ -17,7 +17,7 @@ import {AudioStatusNotice} from './components/AudioStatusNotice';
 
 export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
   const {contentId} = route.params;
-  const {t} = useTranslation(['spaces', 'errors']);
+  const {t} = useTranslation('spaces');
   const {track, start} = useAudioPlayer();
   const requestedItem = useCatalogueItem(contentId);
   useEffect(() => {
@@ -31,9 +31,7 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
   if (track?.item.id !== contentId) {
     return (
       <ScrollScreen background="surface" header={header}>
-        {!requestedItem && (
-          <EmptyState scene="emptySearch" title={t('errors:not_found')} />
-        )}
+        {!requestedItem && <UnavailableContent />}
       </ScrollScreen>
     );
   }
@@ -51,7 +49,7 @@ export function AudioPlayerScreen({route}: RootScreenProps<'AudioPlayer'>) {
             : formatContentDetails(item)}
         </Text>
       </View>
-      <View className="gap-2 px-1 pb-2">
+      <View className="px-1 pb-2">
         <PlaybackControls playback={playback} />
       </View>
       {detail?.transcript ? (

@@ -169,7 +169,7 @@ test('the full player explains an episode that has left the catalogue', async ()
 
   await navigateTo('AudioPlayer', {contentId: createSpaceItem('audio').id});
 
-  expect(await screen.findByText('This is no longer available.')).toBeVisible();
+  expect(await screen.findByText('This is no longer available')).toBeVisible();
 });
 
 test('the full player skips forward by 10 seconds', async () => {

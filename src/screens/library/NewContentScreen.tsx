@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
+import {Button} from '../../components/Button';
 import {ContentRow} from '../../components/ContentRow';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
@@ -9,10 +10,11 @@ import {StaleDataBanner} from '../../components/StaleDataBanner';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
+import type {RootScreenProps} from '../../navigation/types';
 import {formatContentDetails} from '../../utils/contentDetails';
 import {selectNewContent} from '../../utils/contentSelection';
 
-export function NewContentScreen() {
+export function NewContentScreen({navigation}: RootScreenProps<'NewContent'>) {
   const {t} = useTranslation('library');
   const contentContainerStyle = useContentContainerStyle({gap: 10});
   const catalogueQuery = useCatalogueQuery();
@@ -23,8 +25,12 @@ export function NewContentScreen() {
     <EmptyState
       scene="emptySearch"
       title={t('newContent.emptyTitle')}
-      message={t('newContent.emptyMessage')}
-    />
+      message={t('newContent.emptyMessage')}>
+      <Button
+        label={t('newContent.openLibrary')}
+        onPress={() => navigation.popTo('Tabs', {screen: 'Library'})}
+      />
+    </EmptyState>
   ) : (
     <QueryFallback
       query={catalogueQuery}
@@ -39,7 +45,12 @@ export function NewContentScreen() {
         renderItem={({item}) => (
           <ContentRow item={item} details={formatContentDetails(item)} />
         )}
-        ListHeaderComponent={<StaleDataBanner query={catalogueQuery} />}
+        ListHeaderComponent={
+          <StaleDataBanner
+            query={catalogueQuery}
+            offlineMessage={t('offlineBanner')}
+          />
+        }
         ListEmptyComponent={emptyState}
         contentContainerStyle={contentContainerStyle}
         {...refresh}

@@ -17,6 +17,7 @@ import {useHasPremium} from '../../hooks/billingQueries';
 import {useCatalogueQuery} from '../../hooks/contentQueries';
 import {useProfileQuery} from '../../hooks/profileQueries';
 import {useContentContainerStyle} from '../../hooks/useContentContainerStyle';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import type {LibraryStackParamList} from '../../navigation/LibraryNavigator';
 import {formatVideoDetails} from '../../utils/contentDetails';
@@ -44,6 +45,7 @@ export function VideoListScreen({
   const catalogueQuery = useCatalogueQuery();
   const profileQuery = useProfileQuery();
   const hasPremium = useHasPremium();
+  const isOnline = useIsOnline();
   const listRef = useRef<FlatList<ContentItem>>(null);
   const refresh = useManualRefresh(catalogueQuery.refetch);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
@@ -65,6 +67,9 @@ export function VideoListScreen({
     [searchIndex, filters, conditions],
   );
 
+  const pendingQuery = items ? profileQuery : catalogueQuery;
+  const hasFailed = !result && (pendingQuery.isError || !isOnline);
+
   function changeSearchText(searchText: string): void {
     setFilters({...filters, searchText});
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -76,11 +81,13 @@ export function VideoListScreen({
         query={catalogueQuery}
         offlineMessage={t('offlineBanner')}
       />
-      <VideoFilterBar
-        filters={filters}
-        conditions={conditions}
-        onChange={setFilters}
-      />
+      {!hasFailed && (
+        <VideoFilterBar
+          filters={filters}
+          conditions={conditions}
+          onChange={setFilters}
+        />
+      )}
       {result && result.videos.length + result.hiddenCount > 0 && (
         <Text
           aria-live="polite"
@@ -102,7 +109,7 @@ export function VideoListScreen({
     if (!searchIndex || !conditions) {
       return (
         <QueryFallback
-          query={items ? profileQuery : catalogueQuery}
+          query={pendingQuery}
           errorTitle={t('loadError')}
           skeleton={<SkeletonRows label={t('loading')} />}
         />

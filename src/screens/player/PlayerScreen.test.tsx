@@ -324,4 +324,14 @@ describe('recovery', () => {
       await screen.findByText('This video is no longer available.'),
     ).toBeOnTheScreen();
   });
+
+  test('a video that cannot load offers Retry in place of Pause', async () => {
+    apiMock.onGet(`/content/${content.id}`).reply(500);
+    await renderApp();
+
+    await navigateToPlayer();
+
+    await screen.findByText('The video won’t play.');
+    expect(screen.queryByRole('button', {name: 'Pause'})).toBeNull();
+  });
 });

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {QueryFallback} from '../../components/QueryFallback';
@@ -10,7 +11,10 @@ import {findSession} from '../../utils/programme';
 import {SessionDetail} from './components/SessionDetail';
 import {SessionSkeleton} from './components/SessionSkeleton';
 
-export function SessionDetailScreen({route}: RootScreenProps<'SessionDetail'>) {
+export function SessionDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SessionDetail'>) {
   const {t} = useTranslation('programme');
   const {contentId, plannedSessionId} = route.params;
   const {data: programme} = useProgrammeQuery();
@@ -36,8 +40,12 @@ export function SessionDetailScreen({route}: RootScreenProps<'SessionDetail'>) {
         <EmptyState
           scene="emptySearch"
           title={t('detail.unavailableTitle')}
-          message={t('detail.unavailableMessage')}
-        />
+          message={t('detail.unavailableMessage')}>
+          <Button
+            label={t('detail.openProgramme')}
+            onPress={() => navigation.popTo('Tabs', {screen: 'Programme'})}
+          />
+        </EmptyState>
       ) : (
         <QueryFallback
           query={catalogueQuery}

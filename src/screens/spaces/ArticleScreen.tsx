@@ -13,6 +13,7 @@ import {
   useCatalogueItem,
   useContentDetailQuery,
 } from '../../hooks/contentQueries';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../navigation/types';
 import {ArticleSkeleton} from './components/ArticleSkeleton';
 import {HealthNotice} from './components/HealthNotice';
@@ -26,6 +27,7 @@ function estimateReadingMinutes(body: string): number {
 export function ArticleScreen({navigation, route}: RootScreenProps<'Article'>) {
   const {contentId} = route.params;
   const {t} = useTranslation(['spaces', 'common']);
+  const isOnline = useIsOnline();
   const detailQuery = useContentDetailQuery(contentId);
   const article = useCatalogueItem(contentId) ?? detailQuery.data;
   const body = detailQuery.data && (detailQuery.data.body ?? '');
@@ -37,10 +39,12 @@ export function ArticleScreen({navigation, route}: RootScreenProps<'Article'>) {
     }
   }, [contentId, isRefused, navigation]);
 
+  // The picture and the title would push the explanation and Retry off the screen.
+  const hasFailed = body === undefined && (detailQuery.isError || !isOnline);
   const spaceId = article?.spaceId ?? null;
   return (
     <ScrollScreen
-      background="surface"
+      background={hasFailed ? undefined : 'surface'}
       header={
         <NavigationHeader
           title={t(
@@ -48,7 +52,7 @@ export function ArticleScreen({navigation, route}: RootScreenProps<'Article'>) {
           )}
         />
       }>
-      {article && (
+      {article && !hasFailed && (
         <>
           <ContentImage item={article} className="aspect-video rounded-card" />
           <View className="gap-2 px-1 pt-1">

@@ -71,7 +71,7 @@ export function SpaceScreen({
         offlineMessage={t('offlineBanner')}
       />
       <SpaceIntroduction spaceId={spaceId} />
-      <HealthNotice spaceId={spaceId} />
+      {catalogueItems && <HealthNotice spaceId={spaceId} />}
     </View>
   );
   const emptyState = catalogueItems ? (

@@ -158,6 +158,20 @@ test('a downloaded premium tool opens offline without an entitlement', async () 
   expect(await screen.findByText(/Planner\.pdf$/)).toBeVisible();
 });
 
+test('a tool that was opened offline downloads on reconnect', async () => {
+  await renderApp();
+  await openTab('Spaces');
+  await pressButton('Nutrition');
+  await screen.findByText('Planner');
+  await setConnected(false);
+  await pressButton(/^Planner/);
+  await screen.findByText(/will open by itself when you reconnect/);
+
+  await setConnected(true);
+
+  expect(await screen.findByText(/Planner\.pdf$/)).toBeVisible();
+});
+
 test('shares the downloaded file', async () => {
   const {fileSharing} = await renderTools();
   await downloadTool();

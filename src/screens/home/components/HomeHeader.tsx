@@ -32,7 +32,7 @@ export function HomeHeader() {
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2">
       <View className="max-w-full pl-1">
-        <Text aria-hidden variant="label">
+        <Text aria-hidden variant="label" maxScale={1.4}>
           {greeting}
         </Text>
         <ScreenTitle variant="title" aria-label={`${greeting} ${firstName}`}>

@@ -16,7 +16,10 @@ export function NewContentCard({item}: {item: ContentItem}) {
       padding="none"
       onPress={() => openContent(item)}
       className={isLargeText ? 'w-[290px]' : 'w-[232px]'}>
-      <ContentImage item={item} className="h-[130px] rounded-t-card" />
+      <ContentImage
+        item={item}
+        className="aspect-video w-full rounded-t-card"
+      />
       <View className="gap-1 p-3">
         <Text variant="bodyStrong">{item.title}</Text>
         <Text variant="label" color="textSecondary">

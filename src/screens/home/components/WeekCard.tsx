@@ -36,15 +36,17 @@ export function WeekCard({programme}: {programme: Programme}) {
       onPress={() => navigation.navigate('Progress')}
       className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Ring
-          progress={doneCount / Math.max(sessions.length, 1)}
-          diameter={isLargeText ? 76 : 62}
-          strokeWidth={8}>
-          <Text
-            aria-hidden
-            variant="button"
-            maxScale={1.2}>{`${doneCount}/${sessions.length}`}</Text>
-        </Ring>
+        {sessions.length > 0 && (
+          <Ring
+            progress={doneCount / sessions.length}
+            diameter={isLargeText ? 76 : 62}
+            strokeWidth={8}>
+            <Text
+              aria-hidden
+              variant="button"
+              maxScale={1.2}>{`${doneCount}/${sessions.length}`}</Text>
+          </Ring>
+        )}
         <View className="flex-1">
           <View className="flex-row items-center">
             <Text variant="subheading" className="flex-1">

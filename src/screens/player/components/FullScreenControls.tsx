@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../../components/Button';
 import {SeekBar} from '../../../components/SeekBar';
 import {TransportControls} from '../../../components/TransportControls';
+import {useTheme} from '../../../themes/useTheme';
 import {useAutoHide} from '../hooks/useAutoHide';
 import type {ExerciseSession} from '../hooks/useExerciseSession';
 import {MarkDoneButton} from './MarkDoneButton';
@@ -19,6 +20,7 @@ export function FullScreenControls({
 }: PropsWithChildren<{session: ExerciseSession}>) {
   const {t} = useTranslation('player');
   const {playback} = session;
+  const {isExtraLargeText} = useTheme();
   const insets = useSafeAreaInsets();
   const {isHidden, restartTimer} = useAutoHide(
     !playback.isPaused && playback.status === 'ready',
@@ -56,7 +58,8 @@ export function FullScreenControls({
         <PlaybackMessage playback={playback} isOverlay />
         {!isHidden && (
           <View
-            className="rounded-sheet border border-border bg-surface px-4 pb-2"
+            // At extra-large text the buttons come first, so that they need no scrolling.
+            className={`rounded-sheet border border-border bg-surface px-4 pb-2 ${isExtraLargeText ? 'flex-col-reverse pt-2' : ''}`}
             onTouchStart={restartTimer}
             onTouchEnd={restartTimer}>
             <SeekBar

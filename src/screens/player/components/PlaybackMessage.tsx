@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -19,6 +20,7 @@ export function PlaybackMessage({
   isOverlay = false,
 }: PlaybackMessageProps) {
   const {t} = useTranslation(['player', 'common']);
+  const navigation = useNavigation();
   const areCaptionsOn = useAppSelector(state => state.programme.areCaptionsOn);
   const hasProblem =
     status === 'offline' || status === 'failed' || status === 'unavailable';
@@ -26,20 +28,25 @@ export function PlaybackMessage({
 
   if (hasProblem) {
     return (
-      <View className="px-4 pt-3">
+      <View className="gap-3 px-4 py-3">
         <NoticeBanner
           tone={status === 'offline' ? 'offline' : 'warning'}
           lead={t(`status.${status}.lead`)}
-          message={t(`status.${status}.message`)}>
-          {status === 'failed' && (
-            <Button
-              isSmall
-              label={t('common:actions.retry')}
-              icon={RefreshCw}
-              onPress={reload}
-            />
-          )}
-        </NoticeBanner>
+          message={t(`status.${status}.message`)}
+        />
+        {status === 'failed' && (
+          <Button
+            label={t('common:actions.retry')}
+            icon={RefreshCw}
+            onPress={reload}
+          />
+        )}
+        {status === 'unavailable' && (
+          <Button
+            label={t('status.unavailable.action')}
+            onPress={navigation.goBack}
+          />
+        )}
       </View>
     );
   }

@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {PlaybackControls} from '../../../components/PlaybackControls';
 import {useBottomInset} from '../../../hooks/useBottomInset';
+import {hasPlaybackFailed} from '../../../hooks/useMediaPlayback';
 import {useTheme} from '../../../themes/useTheme';
 import type {ExerciseSession} from '../hooks/useExerciseSession';
 import {MarkDoneButton} from './MarkDoneButton';
@@ -16,6 +17,7 @@ export function PortraitControls({
 }: PropsWithChildren<{session: ExerciseSession}>) {
   const {playback} = session;
   const {isLargeText} = useTheme();
+  const hasFailed = hasPlaybackFailed(playback);
   const bottomInset = useBottomInset();
   return (
     <>
@@ -23,12 +25,12 @@ export function PortraitControls({
         <PlaybackMessage playback={playback} />
         <View className="grow justify-evenly gap-2.5 px-4 pb-2">
           <PlaybackControls playback={playback} />
-          {children}
+          {!hasFailed && children}
           {isLargeText && <MarkDoneButton session={session} />}
         </View>
       </ScrollView>
       <View
-        className="px-4 pt-2"
+        className={`px-4 pt-2 ${isLargeText ? 'border-t border-border' : ''}`}
         style={{paddingBottom: Math.max(bottomInset, 12)}}>
         <AdaptiveRow>
           <UnwellButton onPress={session.reportUnwell} />

@@ -16,8 +16,19 @@ interface PastWeekProps {
 export function PastWeek({query, onReturn}: PastWeekProps) {
   const {t} = useTranslation('programme');
   const navigation = useNavigation();
+  const returnButton = (
+    <Button
+      variant="outline"
+      label={t('week.backToCurrent')}
+      onPress={onReturn}
+    />
+  );
   if (!query.data) {
-    return <QueryFallback query={query} errorTitle={t('week.loadError')} />;
+    return (
+      <QueryFallback query={query} errorTitle={t('week.loadError')}>
+        {returnButton}
+      </QueryFallback>
+    );
   }
   const {sessions} = query.data;
   return (
@@ -37,17 +48,13 @@ export function PastWeek({query, onReturn}: PastWeekProps) {
       {sessions.length === 0 && (
         <Card>
           <EmptyState
-            scene="emptyInbox"
+            scene="emptySearch"
             title={t('week.emptyTitle')}
             message={t('week.emptyMessage')}
           />
         </Card>
       )}
-      <Button
-        variant="outline"
-        label={t('week.backToCurrent')}
-        onPress={onReturn}
-      />
+      {returnButton}
     </>
   );
 }

@@ -6,6 +6,7 @@ import type {PlannedSession, Programme} from '../../../api/programme';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {useTheme} from '../../../themes/useTheme';
 import {formatWeekRange} from '../../../utils/format';
 import {
   addWeeks,
@@ -27,6 +28,7 @@ export function WeekSwitcher({
   onSelectWeek,
 }: WeekSwitcherProps) {
   const {t} = useTranslation('programme');
+  const {isLargeText} = useTheme();
 
   function moveByWeeks(weekCount: number): void {
     const newWeekStart = addWeeks(weekStart, weekCount);
@@ -49,7 +51,7 @@ export function WeekSwitcher({
             {formatWeekName(weekStart)}
           </Text>
           <Text variant="label" color="textSecondary" className="text-center">
-            {formatWeekRange(weekStart)}
+            {formatWeekRange(weekStart, isLargeText ? 'D\u00a0MMM' : 'D MMMM')}
           </Text>
         </View>
         <IconButton

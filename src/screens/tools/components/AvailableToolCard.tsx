@@ -54,10 +54,10 @@ export function AvailableToolCard({
 
   const startAutomaticDownload = useEffectEvent(startDownload);
   useEffect(() => {
-    if (isAutomatic && isOnline) {
+    if (isAutomatic) {
       startAutomaticDownload();
     }
-  }, [isAutomatic, isOnline]);
+  }, [isAutomatic]);
 
   function getAction() {
     if (isLocked(tool)) {
