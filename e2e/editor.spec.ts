@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {createMember} from './support/accounts';
+import {createMember, seededAccounts} from './support/accounts';
 import {openApp} from './support/app';
 import {
   chooseFile,
@@ -42,4 +42,15 @@ test('acceptance check 8: a new video appears in "New this week" and plays', asy
     0,
   );
   await memberPage.context().close();
+});
+
+test('scrolling to the end of the content list loads the next page', async ({
+  page,
+}) => {
+  await openApp(page, seededAccounts.editor);
+  const rows = page.getByRole('button', {name: /Published/});
+
+  await rows.nth(19).scrollIntoViewIfNeeded();
+
+  await expect(rows.nth(20)).toBeAttached();
 });

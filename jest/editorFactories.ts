@@ -1,5 +1,9 @@
 import {v4 as generateUuid} from 'uuid';
-import type {EditorContent, EditorContentRow} from '../src/api/editor';
+import type {
+  EditorContent,
+  EditorContentPage,
+  EditorContentRow,
+} from '../src/api/editor';
 import type {MediaAsset} from '../src/api/media';
 import {createContentItem} from './factories';
 
@@ -22,7 +26,7 @@ export function createMediaAsset(
   };
 }
 
-export function createEditorContentRow(
+function createEditorContentRow(
   overrides: Partial<EditorContentRow> = {},
 ): EditorContentRow {
   return {
@@ -31,6 +35,19 @@ export function createEditorContentRow(
     pendingMediaStatus: null,
     hasCaptions: true,
     hasTranscript: true,
+    ...overrides,
+  };
+}
+
+export function createEditorContentPage(
+  rows: Partial<EditorContentRow>[],
+  overrides: Partial<EditorContentPage> = {},
+): EditorContentPage {
+  return {
+    items: rows.map(row => createEditorContentRow(row)),
+    nextCursor: null,
+    totalCount: rows.length,
+    hasProcessingMedia: false,
     ...overrides,
   };
 }

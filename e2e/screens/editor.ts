@@ -12,6 +12,12 @@ import {chooseFile, chooseOption, openNewContentForm} from '../support/editor';
 import type {ScreenScenarios} from './ScreenScenario';
 
 const LIST_PATH = '/editor/content';
+const EMPTY_PAGE = {
+  items: [],
+  nextCursor: null,
+  totalCount: 0,
+  hasProcessingMedia: false,
+};
 const ROW_STATES = [
   {status: 'draft', pendingMediaStatus: 'processing', hasCaptions: false},
   {status: 'draft', pendingMediaStatus: 'failed'},
@@ -36,13 +42,30 @@ async function openList(page: Page) {
   await openApp(page, seededAccounts.editor);
 }
 
-async function openItem(page: Page, title: string) {
+async function openLoadedList(page: Page) {
   await openList(page);
-  await page.getByRole('textbox', {name: 'Search content'}).fill(title);
-  await page
-    .getByRole('button', {name: new RegExp(`^${title}`)})
-    .first()
-    .click();
+  await showText(page, /^\d+ items$/);
+}
+
+async function searchFor(page: Page, text: string) {
+  await page.getByRole('textbox', {name: 'Search content'}).fill(text);
+}
+
+async function findItem(page: Page, title: string) {
+  await openList(page);
+  await searchFor(page, title);
+  await showText(page, /^\d+ of \d+ items$/);
+  return page.getByRole('button', {name: new RegExp(`^${title}`)}).first();
+}
+
+async function openItem(page: Page, title: string) {
+  await (await findItem(page, title)).click();
+}
+
+/** Opens a stored video's form, so that later requests for its file come from the preview. */
+async function openVideoForm(page: Page) {
+  await openItem(page, 'Pilates for beginners');
+  await showText(page, /^Ready/);
 }
 
 async function startUpload(page: Page, data = Buffer.from('not a video')) {
@@ -53,14 +76,14 @@ async function startUpload(page: Page, data = Buffer.from('not a video')) {
 
 export const editorScenarios: ScreenScenarios = {
   async list(page) {
-    await page.route(`**/api${LIST_PATH}`, async route => {
-      const {items} = await (await route.fetch()).json();
-      const videos = items.filter(item => item.kind === 'video');
+    await page.route(`**/api${LIST_PATH}?*`, async route => {
+      const url = `${route.request().url()}&kind=video&limit=100`;
+      const {items} = await (await route.fetch({url})).json();
       const rows = ROW_STATES.map((state, index) => ({
-        ...videos[index * 20],
+        ...items[index * 20],
         ...state,
       }));
-      await route.fulfill({json: {items: rows}});
+      await route.fulfill({json: {...EMPTY_PAGE, items: rows, totalCount: 5}});
     });
     await openList(page);
     await showText(page, '5 items');
@@ -71,7 +94,7 @@ export const editorScenarios: ScreenScenarios = {
     await showText(page, 'Loading…');
   },
   async 'list-empty'(page) {
-    await stubResponse(page, LIST_PATH, {items: []});
+    await stubResponse(page, LIST_PATH, EMPTY_PAGE);
     await openList(page);
     await showText(page, 'Nothing here yet');
   },
@@ -80,15 +103,75 @@ export const editorScenarios: ScreenScenarios = {
     await openList(page);
     await showText(page, 'We couldn’t load the content');
   },
-  async 'list-offline-no-match'(page) {
+  async 'list-matches'(page) {
     await openList(page);
-    await page.getByRole('textbox').fill('kayaking');
+    await chooseOption(page, 'Type', 'Video');
+    await searchFor(page, 'min');
+    await showText(page, /^More than/);
+  },
+  async 'list-no-match'(page) {
+    await openList(page);
+    await searchFor(page, 'kayaking');
+    await showText(page, 'Nothing matches');
+  },
+  async 'list-next-page-error'(page) {
+    await page.route(`**/api${LIST_PATH}?*cursor=*`, route =>
+      route.fulfill({status: 500}),
+    );
+    await openList(page);
+    await showText(page, /^(Show more|Try again)$/);
+    await showText(page, 'Try again');
+  },
+  async 'list-offline'(page) {
+    await openLoadedList(page);
     await setOffline(page, true);
-    await showText(page, 'editing needs a connection');
+    await showText(page, 'editing need a connection');
+  },
+  async 'list-offline-search'(page) {
+    await openLoadedList(page);
+    await setOffline(page, true);
+    await searchFor(page, 'salsa');
+    await showText(page, 'This will load by itself');
+  },
+  async 'status-filter'(page) {
+    await openLoadedList(page);
+    await pressButton(page, 'Status: Any status');
+    await showText(page, 'Scheduled');
   },
   async 'form-new'(page) {
     await openNewContentForm(page);
     await showText(page, 'Choose a video');
+  },
+  async 'form-loading'(page) {
+    await stallRequests(page, `${LIST_PATH}/*`);
+    await openItem(page, 'Pilates for beginners');
+    await showText(page, 'Loading…');
+  },
+  async 'form-error'(page) {
+    await failRequests(page, `${LIST_PATH}/*`);
+    await openItem(page, 'Pilates for beginners');
+    await showText(page, 'We couldn’t load this item');
+  },
+  async 'form-offline-unloaded'(page) {
+    const row = await findItem(page, 'Pilates for beginners');
+    await setOffline(page, true);
+    await row.click();
+    await showText(page, 'This will load by itself');
+  },
+  async 'form-stored'(page) {
+    await openVideoForm(page);
+  },
+  async 'form-offline'(page) {
+    await openVideoForm(page);
+    await setOffline(page, true);
+    await showText(page, 'You can save when you’re back online');
+  },
+  async 'form-save-error'(page) {
+    await openItem(page, 'Eating for strong bones');
+    await showText(page, 'Article text');
+    await failRequests(page, `${LIST_PATH}/*`);
+    await pressButton(page, 'Save changes');
+    await expect(page.getByRole('alert')).toBeVisible();
   },
   async 'form-uploading'(page) {
     await stallRequests(page, '/media');
@@ -134,6 +217,11 @@ export const editorScenarios: ScreenScenarios = {
     await pressButton(page, /^Publish date:/);
     await showText(page, 'Publish right away');
   },
+  async archive(page) {
+    await openVideoForm(page);
+    await pressButton(page, 'Archive');
+    await showText(page, 'Archive this?');
+  },
   async conflict(page) {
     await openItem(page, 'Pilates for beginners');
     await chooseOption(page, 'Level', 'Active');
@@ -147,6 +235,29 @@ export const editorScenarios: ScreenScenarios = {
     await openItem(page, 'Pilates for beginners');
     await pressButton(page, 'Preview as a member');
     await expect(page.getByRole('button', {name: 'Play'})).toBeVisible();
+  },
+  async 'preview-loading'(page) {
+    await openVideoForm(page);
+    await stallRequests(page, '/media/*');
+    await pressButton(page, 'Preview as a member');
+    await expect(page.getByRole('heading', {name: 'Preview'})).toBeVisible();
+  },
+  async 'preview-error'(page) {
+    await openVideoForm(page);
+    await failRequests(page, '/media/*');
+    await pressButton(page, 'Preview as a member');
+    await showText(page, 'We couldn’t load the preview');
+  },
+  async 'preview-offline'(page) {
+    await openVideoForm(page);
+    await setOffline(page, true);
+    await pressButton(page, 'Preview as a member');
+    await showText(page, 'This will load by itself');
+  },
+  async 'preview-empty'(page) {
+    await openNewContentForm(page);
+    await pressButton(page, 'Preview as a member');
+    await showText(page, 'The file will appear here');
   },
   async 'preview-article'(page) {
     await openItem(page, 'Eating for strong bones');

@@ -1,4 +1,5 @@
 import {apiClient} from './client';
+import type {paths} from './schema';
 import type {Schemas} from './types';
 
 export type ContentInput = Required<Omit<Schemas['ContentInput'], 'version'>>;
@@ -6,10 +7,25 @@ export type ContentKind = ContentInput['kind'];
 export type ContentStatus = ContentInput['status'];
 export type EditorContent = Schemas['EditorContent'];
 export type EditorContentRow = Schemas['EditorContentRow'];
+export type EditorContentPage = Schemas['EditorContentPage'];
+type ListQuery = NonNullable<
+  paths['/editor/content']['get']['parameters']['query']
+>;
+export type ListStatus = NonNullable<ListQuery['status']>;
 
-export async function fetchEditorContentList(): Promise<EditorContentRow[]> {
-  return (await apiClient.get<Schemas['EditorContentList']>('/editor/content'))
-    .data.items;
+export interface ContentFilters {
+  search: string;
+  status: ListStatus | null;
+  kind: ContentKind | null;
+}
+
+export async function fetchEditorContentPage(
+  filters: ContentFilters,
+  cursor?: string,
+): Promise<EditorContentPage> {
+  return (
+    await apiClient.get('/editor/content', {params: {...filters, cursor}})
+  ).data;
 }
 
 export async function fetchEditorContent(

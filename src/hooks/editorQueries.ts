@@ -1,37 +1,59 @@
 import {
+  type InfiniteData,
+  keepPreviousData,
   skipToken,
+  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {resolveApiUrl} from '../api/urls';
 import {
+  type ContentFilters,
   type ContentInput,
+  type EditorContentPage,
   fetchEditorContent,
-  fetchEditorContentList,
+  fetchEditorContentPage,
   saveEditorContent,
 } from '../api/editor';
 import {fetchMediaAsset} from '../api/media';
 import {useServices} from '../native/services';
+import {cursorPagination, selectPageItems} from '../query/pagination';
+import {useIsOnline} from './useIsOnline';
 
 // Socket events stop while Redis is down, so processing is also polled.
 const PROCESSING_POLL_INTERVAL_MS = 5000;
 const PDF_PREVIEW_PATH = 'editor/preview.pdf';
 
 export const editorKeys = {
-  list: ['editorContent', 'list'],
+  lists: ['editorContent', 'list'],
+  list: (filters: ContentFilters) => ['editorContent', 'list', filters],
   asset: (key: string | null) => ['editorContent', 'asset', key],
   form: (contentId: string) => ['editorForm', contentId],
   preview: (key: string) => ['editorPreview', key],
   upload: ['editorUpload'],
 } as const;
 
-export function useEditorContentListQuery() {
-  return useQuery({
-    queryKey: editorKeys.list,
-    queryFn: fetchEditorContentList,
+export function hasFilters({search, status, kind}: ContentFilters): boolean {
+  return search !== '' || status !== null || kind !== null;
+}
+
+function selectContentList(data: InfiniteData<EditorContentPage>) {
+  return {items: selectPageItems(data), totalCount: data.pages[0].totalCount};
+}
+
+export function useEditorContentListQuery(filters: ContentFilters) {
+  const isOnline = useIsOnline();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: editorKeys.list(filters),
+    queryFn: ({pageParam}) => fetchEditorContentPage(filters, pageParam),
+    select: selectContentList,
+    // Offline, the previous rows would stay and be taken for the new filters' results.
+    placeholderData: isOnline ? keepPreviousData : undefined,
+    gcTime: hasFilters(filters) ? 0 : Infinity,
     refetchInterval: ({state}) =>
-      state.data?.some(item => item.pendingMediaStatus === 'processing')
+      state.data?.pages[0].hasProcessingMedia
         ? PROCESSING_POLL_INTERVAL_MS
         : false,
   });
@@ -104,7 +126,7 @@ export function useSaveContentMutation(
       return saveEditorContent(contentId, version, input);
     },
     onSettled() {
-      queryClient.invalidateQueries({queryKey: editorKeys.list});
+      queryClient.invalidateQueries({queryKey: editorKeys.lists});
     },
   });
 }

@@ -22,7 +22,9 @@ export function formatVideoDetails(video: ContentItem): string {
 }
 
 /** "20 min • Latin dance" or "Article • Nutrition", for a list that mixes disciplines and spaces. */
-export function formatContentDetails(item: ContentItem): string {
+export function formatContentDetails(
+  item: Pick<ContentItem, 'kind' | 'durationSec' | 'disciplineId' | 'spaceId'>,
+): string {
   const topic = item.disciplineId
     ? t(`disciplines.${item.disciplineId}`)
     : item.spaceId && t(`spaces.${item.spaceId}`);

@@ -7,7 +7,7 @@ from operator import itemgetter
 import pytest
 
 from tests.accounts.api_calls import sign_in
-from tests.factories import PASSWORD, create_member
+from tests.factories import PASSWORD, ContentItemFactory, create_member
 from tests.resilience.routes import create_headers
 
 TEXTS = [
@@ -150,11 +150,23 @@ def test_member_search_matches_text_literally(member, coach_client, text):
     assert list(map(itemgetter("displayName"), response.json["items"])) == [text]
 
 
+@pytest.mark.parametrize("text", [*TEXTS, "%", "_", "\\"])
+def test_content_search_matches_text_literally(editor_client, text):
+    ContentItemFactory(title=text)
+    ContentItemFactory(title="Salsa")
+
+    response = editor_client.get("/editor/content", query_string={"search": text})
+
+    assert list(map(itemgetter("title"), response.json["items"])) == [text]
+
+
 @pytest.mark.parametrize(
     ("role", "path", "name", "texts"),
     [
         ("coach", "/members", "search", ["\x00", "a" * 255]),
         ("coach", "/members", "cursor", [*TEXTS, "\x00"]),
+        ("editor", "/editor/content", "search", ["\x00", "a" * 255]),
+        ("editor", "/editor/content", "status", [*TEXTS, "\x00"]),
         ("member", "/posts", "cursor", [*TEXTS, "\x00"]),
         ("member", "/posts", "limit", [*TEXTS, "\x00"]),
         ("member", "/programme", "weekStart", [*TEXTS, "\x00"]),

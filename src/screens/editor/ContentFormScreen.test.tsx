@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import {apiMock, createErrorBody} from '../../../jest/apiMock';
 import {
   createEditorContent,
+  createEditorContentPage,
   createMediaAsset,
 } from '../../../jest/editorFactories';
 import {createAuthSession, createUser} from '../../../jest/factories';
@@ -22,7 +23,7 @@ const FILE = {
 
 async function openForm(item?) {
   apiMock.onPost('/auth/refresh').reply(200, createAuthSession());
-  apiMock.onGet('/editor/content').reply(200, {items: []});
+  apiMock.onGet('/editor/content').reply(200, createEditorContentPage([]));
   apiMock.onGet(ITEM_PATH).reply(200, item);
   apiMock.onPut(ITEM_PATH).reply(({data}) => [200, JSON.parse(data)]);
   const services = await renderApp({user: createUser({role: 'editor'})});

@@ -1,7 +1,10 @@
 import dayjs from 'dayjs';
-import type {ContentKind, EditorContentRow} from '../../api/editor';
-import {formatContentDetails} from '../../utils/contentDetails';
-import {normalizeSearchText} from '../../utils/text';
+import type {
+  ContentFilters,
+  ContentKind,
+  EditorContentRow,
+  ListStatus,
+} from '../../api/editor';
 
 export const CONTENT_KINDS: ContentKind[] = [
   'video',
@@ -9,25 +12,16 @@ export const CONTENT_KINDS: ContentKind[] = [
   'article',
   'tool',
 ];
-export const LIST_STATUSES = [
+export const LIST_STATUSES: ListStatus[] = [
   'draft',
   'processing',
   'failed',
   'scheduled',
   'published',
   'archived',
-] as const;
-
-export type ListStatus = (typeof LIST_STATUSES)[number];
-
-export interface ContentFilters {
-  searchText: string;
-  status: ListStatus | null;
-  kind: ContentKind | null;
-}
-
+];
 export const NO_FILTERS: ContentFilters = {
-  searchText: '',
+  search: '',
   status: null,
   kind: null,
 };
@@ -55,26 +49,4 @@ export function listStatuses(item: EditorContentRow): ListStatus[] {
   return pendingMediaStatus === 'processing' || pendingMediaStatus === 'failed'
     ? [getPublicationStatus(item), pendingMediaStatus]
     : [getPublicationStatus(item)];
-}
-
-export function createSearchIndex(items: EditorContentRow[]) {
-  return items.map(item => ({
-    item,
-    text: normalizeSearchText(`${item.title} ${formatContentDetails(item)}`),
-  }));
-}
-
-export function filterContent(
-  searchIndex: ReturnType<typeof createSearchIndex>,
-  {searchText, status, kind}: ContentFilters,
-): EditorContentRow[] {
-  const words = normalizeSearchText(searchText).split(/\s+/);
-  return searchIndex
-    .filter(
-      ({item, text}) =>
-        words.every(word => text.includes(word)) &&
-        (!kind || item.kind === kind) &&
-        (!status || listStatuses(item).includes(status)),
-    )
-    .map(({item}) => item);
 }

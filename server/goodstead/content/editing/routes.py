@@ -4,10 +4,11 @@ from typing import Any
 from goodstead.accounts.authentication import require_role
 from goodstead.accounts.models import Role
 from goodstead.api import Blueprint
-from goodstead.content.editing import service
+from goodstead.content.editing import listing, service
 from goodstead.content.editing.schemas import (
     ContentInputSchema,
-    EditorContentListSchema,
+    EditorContentPageSchema,
+    EditorContentQuerySchema,
     EditorContentSchema,
 )
 
@@ -16,9 +17,10 @@ blueprint = Blueprint("editing", __name__, url_prefix="/editor/content")
 
 @blueprint.get("")
 @require_role(Role.EDITOR)
-@blueprint.response(200, EditorContentListSchema)
-def list_items() -> dict[str, Any]:
-    return {"items": service.list_items()}
+@blueprint.arguments(EditorContentQuerySchema, location="query")
+@blueprint.response(200, EditorContentPageSchema)
+def list_items(**query: Any) -> listing.ContentPage:
+    return listing.list_items(**query)
 
 
 @blueprint.get("/<uuid:content_id>")

@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
 
+from goodstead.content.editing.listing import ListStatus
 from goodstead.content.models import (
     ContentKind,
     ContentStatus,
@@ -10,9 +11,10 @@ from goodstead.content.models import (
     Posture,
     SpaceId,
 )
-from goodstead.content.schemas import CONTRAINDICATIONS, ContentItemSchema
+from goodstead.content.schemas import CONTRAINDICATIONS, ContentItemSchema, PosterUrl
 from goodstead.media.models import MediaStatus
 from goodstead.media.schemas import MediaAssetSchema
+from goodstead.pagination import PageQuerySchema
 from goodstead.schemas import ClientTime, RequestSchema, ResponseSchema, Text
 
 MAX_EQUIPMENT_COUNT = 10
@@ -90,15 +92,34 @@ class ContentInputSchema(RequestSchema):
         return values
 
 
-class EditorContentRowSchema(ContentItemSchema):
+class EditorContentQuerySchema(PageQuerySchema):
+    search = Text(min_length=0, max_length=254, load_default="")
+    status = fields.Enum(ListStatus, by_value=True, load_default=None, allow_none=False)
+    kind = fields.Enum(ContentKind, by_value=True, load_default=None, allow_none=False)
+
+
+class EditorContentRowSchema(ResponseSchema):
+    id = fields.UUID()
+    kind = fields.Enum(ContentKind, by_value=True)
+    title = fields.String()
+    poster_url = PosterUrl(attribute="poster_key", allow_none=True)
+    duration_sec = fields.Integer(allow_none=True)
+    discipline_id = fields.Enum(DisciplineId, by_value=True, allow_none=True)
+    space_id = fields.Enum(SpaceId, by_value=True, allow_none=True)
+    published_at = fields.AwareDateTime(allow_none=True)
     status = fields.Enum(ContentStatus, by_value=True)
     pending_media_status = fields.Enum(MediaStatus, by_value=True, allow_none=True)
     has_captions = fields.Boolean()
     has_transcript = fields.Boolean()
 
 
-class EditorContentListSchema(ResponseSchema):
+class EditorContentPageSchema(ResponseSchema):
     items = fields.List(fields.Nested(EditorContentRowSchema))
+    next_cursor = fields.String(allow_none=True)
+    total_count = fields.Integer(metadata={"description": "Ignores the search and the filters."})
+    has_processing_media = fields.Boolean(
+        metadata={"description": "Whether any item, listed or not, awaits a file's processing."}
+    )
 
 
 class EditorContentSchema(ContentItemSchema):

@@ -1,7 +1,6 @@
-"""Listing, creating and changing content items."""
+"""Reading, creating and changing content items."""
 
 import uuid
-from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import select
@@ -33,23 +32,6 @@ COPIED_FIELD_NAMES = (
     "is_new",
     "published_at",
 )
-LONG_TEXT_COLUMN_NAMES = ("body", "captions", "transcript")
-
-
-def list_items() -> Sequence[Any]:
-    """Return every item without its long texts, the most recently changed first."""
-    columns = ContentItem.__table__.columns
-    statement = (
-        select(
-            *(column for column in columns if column.name not in LONG_TEXT_COLUMN_NAMES),
-            ContentItem.captions.is_not(None).label("has_captions"),
-            ContentItem.transcript.is_not(None).label("has_transcript"),
-            MediaAsset.status.label("pending_media_status"),
-        )
-        .outerjoin(MediaAsset, MediaAsset.key == ContentItem.pending_media_key)
-        .order_by(ContentItem.updated_at.desc(), ContentItem.id)
-    )
-    return db.session.execute(statement).all()
 
 
 def get_item(content_id: uuid.UUID) -> dict[str, Any]:

@@ -1,12 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import type {ContentFilters} from '../../../api/editor';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {SearchField} from '../../../components/SearchField';
 import {FilterChip} from '../../../components/FilterChip';
-import {
-  CONTENT_KINDS,
-  type ContentFilters,
-  LIST_STATUSES,
-} from '../contentList';
+import {CONTENT_KINDS, LIST_STATUSES} from '../contentList';
 
 interface ContentFilterBarProps {
   filters: ContentFilters;
@@ -19,8 +16,8 @@ export function ContentFilterBar({filters, onChange}: ContentFilterBarProps) {
     <>
       <SearchField
         label={t('list.search')}
-        value={filters.searchText}
-        onChangeText={searchText => onChange({...filters, searchText})}
+        value={filters.search}
+        onChangeText={search => onChange({...filters, search})}
       />
       <AdaptiveRow>
         <FilterChip

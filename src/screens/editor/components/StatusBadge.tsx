@@ -5,8 +5,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
+import type {ListStatus} from '../../../api/editor';
 import {Badge} from '../../../components/Badge';
-import {formatPublishDate, type ListStatus} from '../contentList';
+import {formatPublishDate} from '../contentList';
 
 const appearances = {
   draft: {tone: 'neutral', icon: Pencil},
