@@ -38,6 +38,19 @@ async function showText(page: Page, text: string | RegExp) {
   await element.evaluate(node => node.scrollIntoView({block: 'center'}));
 }
 
+/** Answers list requests with one seeded video in each of `ROW_STATES`. */
+async function stubRowStates(page: Page, pageFields = {}) {
+  await page.route(`**/api${LIST_PATH}?*`, async route => {
+    const url = `${route.request().url()}&kind=video&limit=100`;
+    const json = await (await route.fetch({url})).json();
+    const items = ROW_STATES.map((state, index) => ({
+      ...json.items[index * 20],
+      ...state,
+    }));
+    await route.fulfill({json: {...json, items, ...pageFields}});
+  });
+}
+
 async function openList(page: Page) {
   await openApp(page, seededAccounts.editor);
 }
@@ -76,14 +89,9 @@ async function startUpload(page: Page, data = Buffer.from('not a video')) {
 
 export const editorScenarios: ScreenScenarios = {
   async list(page) {
-    await page.route(`**/api${LIST_PATH}?*`, async route => {
-      const url = `${route.request().url()}&kind=video&limit=100`;
-      const {items} = await (await route.fetch({url})).json();
-      const rows = ROW_STATES.map((state, index) => ({
-        ...items[index * 20],
-        ...state,
-      }));
-      await route.fulfill({json: {...EMPTY_PAGE, items: rows, totalCount: 5}});
+    await stubRowStates(page, {
+      totalCount: ROW_STATES.length,
+      nextCursor: null,
     });
     await openList(page);
     await showText(page, '5 items');
@@ -115,11 +123,11 @@ export const editorScenarios: ScreenScenarios = {
     await showText(page, 'Nothing matches');
   },
   async 'list-next-page-error'(page) {
+    await stubRowStates(page);
     await page.route(`**/api${LIST_PATH}?*cursor=*`, route =>
       route.fulfill({status: 500}),
     );
     await openList(page);
-    await showText(page, /^(Show more|Try again)$/);
     await showText(page, 'Try again');
   },
   async 'list-offline'(page) {
