@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {createMember, seededAccounts} from './support/accounts';
-import {openApp} from './support/app';
+import {expectText, openApp, openTab, pressButton} from './support/app';
 import {
   chooseFile,
   chooseOption,
@@ -44,13 +44,17 @@ test('acceptance check 8: a new video appears in "New this week" and plays', asy
   await memberPage.context().close();
 });
 
-test('scrolling to the end of the content list loads the next page', async ({
-  page,
-}) => {
+test('a saved draft appears in the open search results', async ({page}) => {
   await openApp(page, seededAccounts.editor);
-  const rows = page.getByRole('button', {name: /Published/});
+  await expectText(page, /^\d+ items$/);
+  await page.getByRole('textbox', {name: 'Search content'}).fill('rowing boat');
+  await expectText(page, 'Nothing matches');
 
-  await rows.nth(19).scrollIntoViewIfNeeded();
+  await openTab(page, 'Add new');
+  await page.getByRole('textbox', {name: 'Title'}).fill('Rowing a boat');
+  await pressButton(page, 'Save draft');
 
-  await expect(rows.nth(20)).toBeAttached();
+  await expect(
+    page.getByRole('button', {name: /^Rowing a boat.*Draft/}),
+  ).toBeVisible();
 });

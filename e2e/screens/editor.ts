@@ -128,7 +128,11 @@ export const editorScenarios: ScreenScenarios = {
       route.fulfill({status: 500}),
     );
     await openList(page);
-    await showText(page, 'Try again');
+    // Reaching the end loads the page by itself, unless the list is being refetched.
+    await expect(async () => {
+      await pressButton(page, /^(Show more|Retry)$/);
+      await expect(page.getByRole('alert')).toBeVisible({timeout: 1000});
+    }).toPass();
   },
   async 'list-offline'(page) {
     await openLoadedList(page);
@@ -248,7 +252,7 @@ export const editorScenarios: ScreenScenarios = {
     await openVideoForm(page);
     await stallRequests(page, '/media/*');
     await pressButton(page, 'Preview as a member');
-    await expect(page.getByRole('heading', {name: 'Preview'})).toBeVisible();
+    await showText(page, 'Loading…');
   },
   async 'preview-error'(page) {
     await openVideoForm(page);

@@ -14,6 +14,11 @@ import {navigateTo, renderApp} from '../../../jest/renderApp';
 import {findVideo} from '../../../jest/video';
 
 const ITEM_PATH = /^\/editor\/content\/.+/;
+const LARGE_TEXT_PREFERENCES = {
+  textScale: 'large',
+  appearance: 'light',
+  themeName: 'blue',
+};
 const FILE = {
   uri: 'file:///salsa.mp4',
   name: 'salsa.mp4',
@@ -21,12 +26,12 @@ const FILE = {
   sizeBytes: 20_000_000,
 };
 
-async function openForm(item?) {
+async function openForm(item?, state = {}) {
   apiMock.onPost('/auth/refresh').reply(200, createAuthSession());
   apiMock.onGet('/editor/content').reply(200, createEditorContentPage([]));
   apiMock.onGet(ITEM_PATH).reply(200, item);
   apiMock.onPut(ITEM_PATH).reply(({data}) => [200, JSON.parse(data)]);
-  const services = await renderApp({user: createUser({role: 'editor'})});
+  const services = await renderApp({user: createUser({role: 'editor'}), state});
   services.filePicker.result = {outcome: 'picked', file: FILE};
   await navigateTo('ContentForm', item && {contentId: item.id});
   await screen.findByLabelText('Title');
@@ -64,6 +69,24 @@ function stallUploads() {
         ),
     );
 }
+
+test('at large text, the type is chosen in a sheet', async () => {
+  await openForm(undefined, {preferences: LARGE_TEXT_PREFERENCES});
+
+  await pressControl('Type: Video');
+  await pressControl('Audio', 'radio');
+
+  await expectText('Choose a recording');
+});
+
+test('a pasted title is saved without line breaks', async () => {
+  await openForm();
+  await enterText('Title', 'First steps\nin salsa');
+
+  await pressControl('Save draft');
+
+  expect((await waitForSave()).title).toBe('First steps in salsa');
+});
 
 describe('uploading', () => {
   test('progress is shown, and the request has no timeout', async () => {

@@ -8,6 +8,7 @@ import {useEditorContentQuery} from '../../hooks/editorQueries';
 import type {RootScreenProps} from '../../navigation/types';
 import {showErrorToast} from '../../utils/toast';
 import {ContentForm} from './components/ContentForm';
+import {FormSkeleton} from './components/FormSkeleton';
 
 export function ContentFormScreen({route}: RootScreenProps<'ContentForm'>) {
   const {t} = useTranslation('editor', {keyPrefix: 'form'});
@@ -20,8 +21,13 @@ export function ContentFormScreen({route}: RootScreenProps<'ContentForm'>) {
   if (isStored && !item) {
     return (
       <ScrollScreen
+        background="surface"
         header={<NavigationHeader dismissal="close" title={t('editTitle')} />}>
-        <QueryFallback query={itemQuery} errorTitle={t('loadError')} />
+        <QueryFallback
+          query={itemQuery}
+          errorTitle={t('loadError')}
+          skeleton={<FormSkeleton />}
+        />
       </ScrollScreen>
     );
   }

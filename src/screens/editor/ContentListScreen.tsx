@@ -62,10 +62,10 @@ export function ContentListScreen() {
         ListHeaderComponent={
           <View className="gap-2.5 pb-0.5">
             <ScreenHeader title={t('title')} subtitle={formatSubtitle()} />
-            <StaleDataBanner query={listQuery} offlineMessage={t('offline')} />
             {!isCatalogueEmpty && (
               <ContentFilterBar filters={filters} onChange={setFilters} />
             )}
+            <StaleDataBanner query={listQuery} offlineMessage={t('offline')} />
           </View>
         }
         ListEmptyComponent={

@@ -83,6 +83,8 @@ export function convertToInput(
   return {
     ...values,
     status,
+    // The field wraps, so pasted text can bring line breaks.
+    title: values.title.replace(/\s+/g, ' '),
     disciplineId,
     body: (kind === 'article' && values.body.trim()) || null,
     transcript: (kind === 'audio' && values.transcript.trim()) || null,

@@ -24,7 +24,7 @@ export function CalendarDay({day, isSelected, onPress}: CalendarDayProps) {
       className={`h-12 w-12 items-center justify-center rounded-full border-2 ${borderClassName} ${fillClassName}`}>
       <Text
         variant="bodyStrong"
-        maxScale={1.6}
+        maxScale={1.4}
         color={isSelected ? 'onPrimary' : 'textPrimary'}>
         {day.date()}
       </Text>

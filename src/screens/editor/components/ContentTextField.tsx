@@ -35,7 +35,7 @@ export function ContentTextField({name, lineCount = 1}: ContentTextFieldProps) {
     return count <= maxLength || t('fieldErrors.tooLong', {maxLength, count});
   }
 
-  const isMultiline = lineCount > 1;
+  const allowsNewlines = lineCount > 1;
   const height = lineCount * LINE_HEIGHT * textScale + VERTICAL_PADDING;
   return (
     <FormTextField
@@ -44,10 +44,11 @@ export function ContentTextField({name, lineCount = 1}: ContentTextFieldProps) {
       validate={validateText}
       label={t(`fields.${name}`)}
       hint={name === 'title' ? undefined : t(`hints.${name}`)}
-      multiline={isMultiline}
-      submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
+      // A long title wraps instead of scrolling sideways.
+      multiline={allowsNewlines || name === 'title'}
+      submitBehavior={allowsNewlines ? 'newline' : 'blurAndSubmit'}
       style={
-        isMultiline && {
+        allowsNewlines && {
           minHeight: Math.min(height, MAX_HEIGHT),
           maxHeight: MAX_HEIGHT,
         }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {MediaAsset} from '../../../api/media';
 import {QueryFallback} from '../../../components/QueryFallback';
+import {Skeleton} from '../../../components/Skeleton';
 import {usePreviewUriQuery} from '../../../hooks/editorQueries';
 import {useServices} from '../../../native/services';
 import {PreviewPlayer} from './PreviewPlayer';
@@ -32,7 +33,11 @@ export function MediaPreview({asset, captions, picture}: MediaPreviewProps) {
       <QueryFallback
         query={{...uriQuery, isError, refetch: reloadMedia}}
         errorTitle={t('loadError')}
-        skeleton={picture}
+        skeleton={
+          <Skeleton>
+            <View className="aspect-video rounded-card bg-border" />
+          </Skeleton>
+        }
       />
     );
   }

@@ -68,7 +68,7 @@ export function MonthCalendar({selectedDay, onSelect}: MonthCalendarProps) {
             variant="label"
             weight="medium"
             color="textSecondary"
-            maxScale={1.6}
+            maxScale={1.4}
             className="flex-1 text-center">
             {day.format('dd')}
           </Text>

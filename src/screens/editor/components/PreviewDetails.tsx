@@ -10,7 +10,8 @@ import {formatConditions} from '../../../utils/contentDetails';
 
 export function PreviewDetails({item}: {item: ContentItem}) {
   const {t} = useTranslation(['common', 'editor']);
-  const isVideo = item.kind === 'video';
+  // A video has no duration until its file is ready.
+  const hasFacts = item.kind === 'video' && item.durationSec !== null;
   const conditions = formatConditions(item.contraindications);
   return (
     <>
@@ -20,11 +21,11 @@ export function PreviewDetails({item}: {item: ContentItem}) {
           {item.premium && <Badge icon={Lock} label={t('badges.premium')} />}
         </View>
         <Text variant="title">{item.title}</Text>
-        {!isVideo && item.summary !== '' && (
+        {!hasFacts && item.summary !== '' && (
           <Text color="textSecondary">{item.summary}</Text>
         )}
       </View>
-      {isVideo && <SessionFacts content={item} />}
+      {hasFacts && <SessionFacts content={item} />}
       {conditions !== '' && (
         <NoticeBanner
           tone="warning"
