@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {seededAccounts} from '../support/accounts';
 import {
+  expectText,
   failRequests,
   openApp,
   pressButton,
@@ -32,12 +33,6 @@ const PROCESSING_ASSET = {
   fileName: 'first-steps-salsa.mp4',
 };
 
-async function showText(page: Page, text: string | RegExp) {
-  const element = page.getByText(text).filter({visible: true}).first();
-  await expect(element).toBeVisible();
-  await element.evaluate(node => node.scrollIntoView({block: 'center'}));
-}
-
 /** Answers list requests with one seeded video in each of `ROW_STATES`. */
 async function stubRowStates(page: Page, pageFields = {}) {
   await page.route(`**/api${LIST_PATH}?*`, async route => {
@@ -57,7 +52,7 @@ async function openList(page: Page) {
 
 async function openLoadedList(page: Page) {
   await openList(page);
-  await showText(page, /^\d+ items$/);
+  await expectText(page, /^\d+ items$/);
 }
 
 async function searchFor(page: Page, text: string) {
@@ -67,7 +62,7 @@ async function searchFor(page: Page, text: string) {
 async function findItem(page: Page, title: string) {
   await openList(page);
   await searchFor(page, title);
-  await showText(page, /^\d+ of \d+ items$/);
+  await expectText(page, /^\d+ of \d+ items$/);
   return page.getByRole('button', {name: new RegExp(`^${title}`)}).first();
 }
 
@@ -78,7 +73,7 @@ async function openItem(page: Page, title: string) {
 /** Opens a stored video's form, so that later requests for its file come from the preview. */
 async function openVideoForm(page: Page) {
   await openItem(page, 'Pilates for beginners');
-  await showText(page, /^Ready/);
+  await expectText(page, /^Ready/);
 }
 
 async function startUpload(page: Page, data = Buffer.from('not a video')) {
@@ -94,33 +89,33 @@ export const editorScenarios: ScreenScenarios = {
       nextCursor: null,
     });
     await openList(page);
-    await showText(page, '5 items');
+    await expectText(page, '5 items');
   },
   async 'list-loading'(page) {
     await stallRequests(page, LIST_PATH);
     await openList(page);
-    await showText(page, 'Loading…');
+    await expectText(page, 'Loading…');
   },
   async 'list-empty'(page) {
     await stubResponse(page, LIST_PATH, EMPTY_PAGE);
     await openList(page);
-    await showText(page, 'Nothing here yet');
+    return expectText(page, 'Nothing here yet');
   },
   async 'list-error'(page) {
     await failRequests(page, LIST_PATH);
     await openList(page);
-    await showText(page, 'We couldn’t load the content');
+    return expectText(page, 'We couldn’t load the content');
   },
   async 'list-matches'(page) {
     await openList(page);
     await chooseOption(page, 'Type', 'Video');
     await searchFor(page, 'min');
-    await showText(page, /^More than/);
+    await expectText(page, /^More than/);
   },
   async 'list-no-match'(page) {
     await openList(page);
     await searchFor(page, 'kayaking');
-    await showText(page, 'Nothing matches');
+    return expectText(page, 'Nothing matches');
   },
   async 'list-next-page-error'(page) {
     await stubRowStates(page);
@@ -133,42 +128,43 @@ export const editorScenarios: ScreenScenarios = {
       await pressButton(page, /^(Show more|Retry)$/);
       await expect(page.getByRole('alert')).toBeVisible({timeout: 1000});
     }).toPass();
+    return page.getByRole('button', {name: /^(Show more|Retry)$/}).last();
   },
   async 'list-offline'(page) {
     await openLoadedList(page);
     await setOffline(page, true);
-    await showText(page, 'editing need a connection');
+    return expectText(page, 'editing need a connection');
   },
   async 'list-offline-search'(page) {
     await openLoadedList(page);
     await setOffline(page, true);
     await searchFor(page, 'salsa');
-    await showText(page, 'This will load by itself');
+    return expectText(page, 'This will load by itself');
   },
   async 'status-filter'(page) {
     await openLoadedList(page);
     await pressButton(page, 'Status: Any status');
-    await showText(page, 'Scheduled');
+    await expectText(page, 'Scheduled');
   },
   async 'form-new'(page) {
     await openNewContentForm(page);
-    await showText(page, 'Choose a video');
+    await expectText(page, 'Choose a video');
   },
   async 'form-loading'(page) {
     await stallRequests(page, `${LIST_PATH}/*`);
     await openItem(page, 'Pilates for beginners');
-    await showText(page, 'Loading…');
+    await expectText(page, 'Loading…');
   },
   async 'form-error'(page) {
     await failRequests(page, `${LIST_PATH}/*`);
     await openItem(page, 'Pilates for beginners');
-    await showText(page, 'We couldn’t load this item');
+    await expectText(page, 'We couldn’t load this item');
   },
   async 'form-offline-unloaded'(page) {
     const row = await findItem(page, 'Pilates for beginners');
     await setOffline(page, true);
     await row.click();
-    await showText(page, 'This will load by itself');
+    await expectText(page, 'This will load by itself');
   },
   async 'form-stored'(page) {
     await openVideoForm(page);
@@ -176,11 +172,11 @@ export const editorScenarios: ScreenScenarios = {
   async 'form-offline'(page) {
     await openVideoForm(page);
     await setOffline(page, true);
-    await showText(page, 'You can save when you’re back online');
+    await expectText(page, 'You can save when you’re back online');
   },
   async 'form-save-error'(page) {
     await openItem(page, 'Eating for strong bones');
-    await showText(page, 'Article text');
+    await expectText(page, 'Article text');
     await failRequests(page, `${LIST_PATH}/*`);
     await pressButton(page, 'Save changes');
     await expect(page.getByRole('alert')).toBeVisible();
@@ -188,36 +184,36 @@ export const editorScenarios: ScreenScenarios = {
   async 'form-uploading'(page) {
     await stallRequests(page, '/media');
     await startUpload(page);
-    await showText(page, /^Uploading/);
+    await expectText(page, /^Uploading/);
   },
   async 'form-upload-error'(page) {
     await failRequests(page, '/media');
     await startUpload(page);
-    await showText(page, 'Not uploaded');
+    return expectText(page, 'Not uploaded');
   },
   async 'form-processing'(page) {
     await stubResponse(page, '/media', PROCESSING_ASSET, 201);
     await startUpload(page);
-    await showText(page, 'Processing…');
+    return expectText(page, 'Processing…');
   },
   async 'form-processing-failed'(page) {
     await startUpload(page);
-    await showText(page, 'We couldn’t read this file');
+    return expectText(page, 'We couldn’t read this file');
   },
   async 'form-article-errors'(page) {
     await openNewContentForm(page);
     await page.getByRole('radio', {name: 'Article'}).click();
     await page.getByRole('textbox', {name: 'Title'}).fill('Drinking enough');
     await pressButton(page, 'Publish');
-    await showText(page, 'Write the article before you publish');
+    return expectText(page, 'Write the article before you publish');
   },
   async 'form-published'(page) {
     await openItem(page, 'Pilates for beginners');
-    await showText(page, 'Extras');
+    return expectText(page, 'Extras');
   },
   async 'form-safety-check'(page) {
     await openItem(page, 'Pilates for beginners');
-    await showText(page, 'There is no floor work');
+    return expectText(page, 'There is no floor work');
   },
   async contraindications(page) {
     await openNewContentForm(page);
@@ -227,12 +223,12 @@ export const editorScenarios: ScreenScenarios = {
   async 'date-picker'(page) {
     await openItem(page, 'Pilates for beginners');
     await pressButton(page, /^Publish date:/);
-    await showText(page, 'Publish right away');
+    await expectText(page, 'Publish right away');
   },
   async archive(page) {
     await openVideoForm(page);
     await pressButton(page, 'Archive');
-    await showText(page, 'Archive this?');
+    await expectText(page, 'Archive this?');
   },
   async conflict(page) {
     await openItem(page, 'Pilates for beginners');
@@ -241,7 +237,7 @@ export const editorScenarios: ScreenScenarios = {
       route.fulfill({status: 409, json: {code: 'edit_conflict'}}),
     );
     await pressButton(page, 'Save changes');
-    await showText(page, 'There’s a newer version');
+    await expectText(page, 'There’s a newer version');
   },
   async 'preview-video'(page) {
     await openItem(page, 'Pilates for beginners');
@@ -252,24 +248,24 @@ export const editorScenarios: ScreenScenarios = {
     await openVideoForm(page);
     await stallRequests(page, '/media/*');
     await pressButton(page, 'Preview as a member');
-    await showText(page, 'Loading…');
+    await expectText(page, 'Loading…');
   },
   async 'preview-error'(page) {
     await openVideoForm(page);
     await failRequests(page, '/media/*');
     await pressButton(page, 'Preview as a member');
-    await showText(page, 'We couldn’t load the preview');
+    await expectText(page, 'We couldn’t load the preview');
   },
   async 'preview-offline'(page) {
     await openVideoForm(page);
     await setOffline(page, true);
     await pressButton(page, 'Preview as a member');
-    await showText(page, 'This will load by itself');
+    await expectText(page, 'This will load by itself');
   },
   async 'preview-empty'(page) {
     await openNewContentForm(page);
     await pressButton(page, 'Preview as a member');
-    await showText(page, 'The file will appear here');
+    await expectText(page, 'The file will appear here');
   },
   async 'preview-article'(page) {
     await openItem(page, 'Eating for strong bones');
