@@ -24,7 +24,10 @@ export function ToolViewer({download}: {download: Download}) {
   const {t} = useTranslation('spaces', {keyPrefix: 'tools'});
   const {PdfViewer} = useServices();
   const navigation = useNavigation();
-  const uriQuery = useStoredFileUriQuery(download.localPath);
+  const uriQuery = useStoredFileUriQuery(
+    download.localPath,
+    download.mediaVersion,
+  );
   const shareMutation = useShareDownloadMutation(download);
   const removeMutation = useRemoveDownloadMutation(download.contentId);
   const [isUnreadable, setIsUnreadable] = useState(false);
