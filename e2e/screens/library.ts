@@ -110,9 +110,7 @@ export const libraryScenarios: ScreenScenarios = {
     await openApp(page, subscriber);
     await expectText(page, 'Today’s routine');
     await expectText(page, /sessions done/);
-    await getButton(page, /^Tools/).evaluate(card =>
-      card.scrollIntoView({block: 'center'}),
-    );
+    return getButton(page, /^Tools/);
   },
   async disciplines(page) {
     await openLibrary(page);

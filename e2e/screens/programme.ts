@@ -99,7 +99,20 @@ export const programmeScenarios: ScreenScenarios = {
     await expectText(page, 'How is the pain');
     await setOffline(page, true);
     await pressButton(page, 'Worse');
-    await expectText(page, 'tell your coach when you reconnect');
+    return expectText(page, 'tell your coach when you reconnect');
+  },
+  async 'home-unsent'(page) {
+    const member = await createMember(page);
+    await reportEarlierKneePain(member);
+    await stubResponse(
+      page,
+      '/pain-flags/*/follow-up',
+      {code: 'not_found'},
+      404,
+    );
+    await openApp(page, member);
+    await pressButton(page, 'Worse');
+    await expectText(page, 'We couldn’t save your latest activity');
   },
   week: openLoadedProgramme,
   ...createQueryScenarios('week', {open: openProgramme, path: '/programme'}),
@@ -160,6 +173,7 @@ export const programmeScenarios: ScreenScenarios = {
     await expect(page.getByRole('button', {name: 'Swap for'})).toBeInViewport({
       ratio: 1,
     });
+    return expectText(page, 'Fancy something gentler?');
   },
   async 'detail-offline'(page) {
     await openNextSession(page);

@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen, waitFor} from '@testing-library/react-native';
 import {pressButton} from '../../../jest/accountActions';
-import {apiMock, getRequestBodies} from '../../../jest/apiMock';
+import {
+  apiMock,
+  createErrorBody,
+  getRequestBodies,
+} from '../../../jest/apiMock';
 import {setConnected} from '../../../jest/network';
 import {
   createPlannedSession,
@@ -119,6 +123,15 @@ describe('the next-day question', () => {
 
     await screen.findByText(/good to hear/);
     expect(screen.queryByText(QUESTION)).toBeNull();
+  });
+
+  test('says so if the server refuses the answer', async () => {
+    apiMock.onPut(FOLLOW_UP_PATH).reply(404, createErrorBody('not_found'));
+    await openHome({care: {followUpQuestion}});
+
+    await pressButton('Worse');
+
+    expect(await screen.findByText(/your coach hasn’t seen it/)).toBeVisible();
   });
 
   test('sends an offline answer on reconnect', async () => {

@@ -16,7 +16,7 @@ import {joinDetails} from '../../../utils/format';
 
 export function RoutineCard() {
   const {t} = useTranslation(['library', 'common']);
-  const {isExtraLargeText, textScale} = useTheme();
+  const {isExtraLargeText, isLargestText} = useTheme();
   const {openContent} = useOpenContent();
   const {data: items} = useCatalogueQuery();
   const {data: profile} = useProfileQuery();
@@ -54,7 +54,7 @@ export function RoutineCard() {
           )}
         </Text>
       </View>
-      {routine.durationSec !== null && textScale < 1.6 && <PlaybackMark />}
+      {routine.durationSec !== null && !isLargestText && <PlaybackMark />}
     </Card>
   );
 }

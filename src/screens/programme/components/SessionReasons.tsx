@@ -23,8 +23,14 @@ export function SessionReasons({session}: {session: PlannedSession}) {
     <DetailSection title={t('reasons.title')}>
       <View className="gap-1">
         {reasons.map(reason => (
-          <View key={reason} className="flex-row items-center gap-2.5">
-            <Icon icon={Check} color="success" size={20} strokeWidth={2.4} />
+          <View key={reason} className="flex-row gap-2.5">
+            <Icon
+              alignWith="body"
+              icon={Check}
+              color="success"
+              size={20}
+              strokeWidth={2.4}
+            />
             <Text className="shrink">{reason}</Text>
           </View>
         ))}

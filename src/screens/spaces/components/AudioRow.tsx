@@ -18,7 +18,7 @@ import {joinDetails} from '../../../utils/format';
 /** Plays and pauses its item without leaving the list. */
 export function AudioRow({item}: {item: ContentItem}) {
   const {t} = useTranslation('library');
-  const {isExtraLargeText, textScale} = useTheme();
+  const {isExtraLargeText, isLargestText} = useTheme();
   const {track, start} = useAudioPlayer();
   const {isLocked, openContent} = useOpenContent();
   const isOnline = useIsOnline();
@@ -39,7 +39,7 @@ export function AudioRow({item}: {item: ContentItem}) {
     <Card
       padding="none"
       onPress={handlePress}
-      className={`gap-3 px-4 py-3 ${textScale < 1.6 ? 'flex-row items-center' : ''}`}>
+      className={`gap-3 px-4 py-3 ${isLargestText ? '' : 'flex-row items-center'}`}>
       <View className="shrink grow gap-1">
         <Text variant="bodyStrong">{item.title}</Text>
         <Text variant="label" color="textSecondary">

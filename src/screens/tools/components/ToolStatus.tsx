@@ -11,8 +11,8 @@ interface ToolStatusProps {
 
 export function ToolStatus({icon, color, label}: ToolStatusProps) {
   return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon icon={icon} color={color} size={18} />
+    <View className="flex-row gap-1.5">
+      <Icon icon={icon} color={color} size={18} alignWith="label" />
       <Text variant="label" color={color} className="flex-1">
         {label}
       </Text>
