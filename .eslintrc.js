@@ -90,6 +90,7 @@ module.exports = {
     },
     {files: ['jest/**'], env: {jest: true}},
     {files: ['dev/preview/**', 'e2e/**'], env: {browser: true}},
+    {files: ['e2e/benchmark/**'], rules: {'no-console': 'off'}},
     {
       files: ['scripts/**'],
       env: {node: true},

@@ -3,15 +3,17 @@ import uuid
 from datetime import datetime
 from functools import cached_property
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, Text, and_, literal_column
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    and_,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from goodstead.database import Base, UpdateTime, UuidPrimaryKey
-
-# An item's title, length or kind, and discipline or space, without case and accents.
-SEARCH_TEXT = literal_column(
-    "get_content_search_text(title, kind, duration_sec, discipline_id, space_id)", Text
-)
 
 
 class Level(enum.StrEnum):
@@ -118,7 +120,7 @@ class ContentItem(Base):
         Index(None, "status", "updated_at", "id"),
         Index(
             "ix_content_items_search",
-            SEARCH_TEXT.label("search_text"),
+            "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
@@ -157,6 +159,11 @@ class ContentItem(Base):
     is_new: Mapped[bool] = mapped_column(default=False)
     published_at: Mapped[datetime | None] = mapped_column(index=True)
     updated_at: Mapped[UpdateTime] = mapped_column(index=True)
+    # The title, the length or kind, and the discipline or space, without case and accents.
+    search_text: Mapped[str] = mapped_column(
+        Computed("get_content_search_text(title, kind, duration_sec, discipline_id, space_id)"),
+        deferred=True,
+    )
     # Counts editors' saves, so that a save based on an older version can be refused.
     version: Mapped[int] = mapped_column(server_default="1")
     # Identifies the manifest row that created the item, also after the item is renamed.

@@ -2,34 +2,24 @@
 
 import uuid
 from collections.abc import Iterable, Iterator, Sequence
-from functools import lru_cache
 from itertools import dropwhile, islice
 
 from sqlalchemy import Text, bindparam, func, select
 
-from goodstead.content.models import SEARCH_TEXT, ContentItem
 from goodstead.pagination import Page
 from goodstead.programmes import generation, queries
 from goodstead.programmes.safety import Video, is_available
-from goodstead.programmes.videos import VideoIndex, get_video_index
+from goodstead.programmes.videos import get_video_index
 from goodstead.statements import execute_statement
 
 SELECT_NORMALIZED_TEXT = select(func.normalize_search_text(bindparam("text", type_=Text)))
-SELECT_SEARCH_TEXTS = select(SEARCH_TEXT, ContentItem.id).order_by(SEARCH_TEXT, ContentItem.id)
 
 
-@lru_cache(maxsize=1)
-def load_search_entries(videos: VideoIndex) -> list[tuple[str, Video]]:
-    """Return each video with its search text, sorted by title."""
-    rows = execute_statement(SELECT_SEARCH_TEXTS)
-    return [(text, videos.by_id[item_id]) for text, item_id in rows if item_id in videos.by_id]
-
-
-def search_videos(search: str) -> list[Video]:
-    entries = load_search_entries(get_video_index())
+def search_videos(search: str) -> Sequence[Video]:
+    videos = get_video_index().by_search_text
     for word in execute_statement(SELECT_NORMALIZED_TEXT, {"text": search}).scalar_one().split():
-        entries = [entry for entry in entries if word in entry[0]]
-    return [video for _, video in entries]
+        videos = [video for video in videos if word in video.search_text]
+    return videos
 
 
 def order_by_fit(videos: Sequence[Video], max_duration_sec: int) -> Iterator[Video]:

@@ -14,6 +14,7 @@ from goodstead.programmes.models import FollowUpAnswer, PainArea, PainFlagKind
 class Video(Protocol):
     id: uuid.UUID
     title: str
+    search_text: str
     is_published: bool
     discipline_id: DisciplineId | None
     level: Level

@@ -6,7 +6,7 @@ of the catalogue.
 
 import uuid
 from collections.abc import Iterable, Sequence
-from functools import lru_cache
+from functools import cached_property, lru_cache
 from types import SimpleNamespace
 from typing import Any
 
@@ -24,6 +24,7 @@ VIDEO_COLUMNS = [
     ContentItem.id,
     ContentItem.kind,
     ContentItem.title,
+    ContentItem.search_text,
     ContentItem.summary,
     ContentItem.media_key,
     ContentItem.poster_key,
@@ -45,7 +46,7 @@ SELECT_VIDEOS = select(*VIDEO_COLUMNS).where(IS_VIDEO)
 
 
 class VideoIndex:
-    """Videos by id and by discipline. Requests share an instance, so they must not change it."""
+    """The videos, arranged for look-up. Requests share an instance, so they must not change it."""
 
     def __init__(self, videos: Iterable[Video]) -> None:
         self.by_id: dict[uuid.UUID, Video] = {video.id: video for video in videos}
@@ -54,6 +55,11 @@ class VideoIndex:
         }
         for video in self.by_id.values():
             self.by_discipline[video.discipline_id].append(video)
+
+    @cached_property
+    def by_search_text(self) -> list[Video]:
+        """The videos by title, ignoring case and accents."""
+        return sorted(self.by_id.values(), key=lambda video: (video.search_text, video.id))
 
 
 def load_videos() -> Sequence[Any]:

@@ -12,7 +12,7 @@ CREATE_NORMALIZE_SEARCH_TEXT = r"""
     RETURN lower(regexp_replace(normalize(value, NFD), '[\u0300-\u036f\u0027\u2019]', '', 'g'))
 """
 # The text of a row in the editor's list: title, minutes or kind, and discipline or space.
-# An indexed function cannot read `disciplines`, so it holds the names that differ from their id.
+# A generated column cannot read `disciplines`, so it holds the names that differ from their id.
 CREATE_GET_CONTENT_SEARCH_TEXT = """
     CREATE FUNCTION get_content_search_text(
         title text, kind varchar, duration_sec integer, discipline_id varchar, space_id varchar
@@ -45,10 +45,12 @@ def upgrade() -> None:
             "content_items",
             [column, "updated_at", "id"],
         )
+    search_text = sa.Computed(CONTENT_SEARCH_TEXT, persisted=True)
+    op.add_column("content_items", sa.Column("search_text", sa.Text(), search_text, nullable=False))
     op.create_index(
         "ix_content_items_search",
         "content_items",
-        [sa.literal_column(CONTENT_SEARCH_TEXT).label("search_text")],
+        ["search_text"],
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
@@ -67,7 +69,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    # Autovacuum does not collect the statistics of a new column or expression until rows change.
+    # Autovacuum does not collect the statistics of a new column until rows change.
     op.execute("ANALYZE content_items, users")
 
 
@@ -81,7 +83,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"display_name": "gin_trgm_ops", "email": "gin_trgm_ops"},
     )
-    op.drop_index("ix_content_items_search", table_name="content_items")
+    op.drop_column("content_items", "search_text")
     op.drop_index("ix_content_items_status_updated_at_id", table_name="content_items")
     op.drop_index("ix_content_items_kind_updated_at_id", table_name="content_items")
     op.execute("DROP FUNCTION get_content_search_text, normalize_search_text")

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Text, and_, bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select
 
 from goodstead.clock import get_current_time
 from goodstead.content.models import ContentItem, ContentKind, ContentStatus
@@ -43,15 +43,6 @@ STATUS_CONDITIONS = {
     ListStatus.PUBLISHED: ContentItem.is_visible_at(bindparam("now")),
     ListStatus.ARCHIVED: ContentItem.status == ContentStatus.ARCHIVED,
 }
-# The expression of ix_content_items_search. A migration defines the function.
-SEARCH_TEXT = func.get_content_search_text(
-    ContentItem.title,
-    ContentItem.kind,
-    ContentItem.duration_sec,
-    ContentItem.discipline_id,
-    ContentItem.space_id,
-    type_=Text,
-)
 IS_PENDING_MEDIA = MediaAsset.key == ContentItem.pending_media_key
 SELECT_ROWS = select(
     ContentItem.id,
@@ -81,7 +72,7 @@ SELECT_SUMMARY = select(
 def build_statement(
     word_count: int, status: ListStatus | None, kind: ContentKind | None
 ) -> PagedStatement:
-    statement = SELECT_ROWS.where(*match_words(SEARCH_TEXT, word_count))
+    statement = SELECT_ROWS.where(*match_words(ContentItem.search_text, word_count))
     if status:
         statement = statement.where(STATUS_CONDITIONS[status])
     if kind:
