@@ -1,8 +1,16 @@
 import type {Page} from '@playwright/test';
 import type {StoreMode} from '../../dev/purchases/FakePurchases';
 import {seededAccounts, signInToApi} from '../support/accounts';
-import {failRequests, navigateTo, openApp, setOffline} from '../support/app';
+import {
+  expectText,
+  failRequests,
+  navigateTo,
+  openApp,
+  setOffline,
+  stubResponse,
+} from '../support/app';
 import {pressRestore, pressSubscribe, setStoreMode} from '../support/store';
+import {createQueryScenarios} from './queryScenarios';
 import type {ScreenScenario, ScreenScenarios} from './ScreenScenario';
 
 async function openPaywall(page: Page, mode: StoreMode = 'succeed') {
@@ -13,6 +21,11 @@ async function openPaywall(page: Page, mode: StoreMode = 'succeed') {
   await setStoreMode(page, mode);
   await navigateTo(page, 'Paywall', {contentId: video.id});
   await page.getByText(/^Unlock “/).waitFor();
+}
+
+async function openSubscription(page: Page) {
+  await openApp(page, seededAccounts.subscriber);
+  await navigateTo(page, 'Subscription');
 }
 
 function createPurchaseScenario(
@@ -26,7 +39,7 @@ function createPurchaseScenario(
     await page.getByRole('radiogroup').waitFor();
     await setStoreMode(page, mode);
     await pressSubscribe(page);
-    await page.getByText(expectedText).waitFor();
+    return expectText(page, expectedText);
   };
 }
 
@@ -37,11 +50,11 @@ export const billingScenarios: ScreenScenarios = {
   },
   async 'paywall-loading'(page) {
     await openPaywall(page, 'slow');
-    await page.getByText('Getting prices').waitFor();
+    return expectText(page, 'Getting prices');
   },
   async 'paywall-store-unavailable'(page) {
     await openPaywall(page, 'unavailable');
-    await page.getByText('We couldn’t reach the store').waitFor();
+    return expectText(page, 'We couldn’t reach the store');
   },
   async 'paywall-offline'(page) {
     await openPaywall(page);
@@ -65,23 +78,37 @@ export const billingScenarios: ScreenScenarios = {
   async 'paywall-nothing-to-restore'(page) {
     await openPaywall(page);
     await pressRestore(page);
-    await page.getByText('Nothing to restore').waitFor();
+    return expectText(page, 'Nothing to restore');
   },
   async 'subscription-free'(page) {
     await openApp(page, seededAccounts.freeMember);
     await navigateTo(page, 'Subscription');
     await page.getByText('You’re on the free plan').waitFor();
   },
+  async 'subscription-ended'(page) {
+    await stubResponse(page, '/entitlement', {
+      active: false,
+      productId: null,
+      expiresAt: '2020-01-01T00:00:00Z',
+      store: 'app_store',
+      willRenew: false,
+    });
+    await openSubscription(page);
+    await expectText(page, 'Your Premium subscription has ended');
+  },
   async 'subscription-restored'(page) {
-    await openApp(page, seededAccounts.subscriber);
-    await navigateTo(page, 'Subscription');
+    await openSubscription(page);
     await pressRestore(page);
-    await page.getByText('Premium is restored').waitFor();
+    return expectText(page, 'Premium is restored');
   },
-  async 'subscription-error'(page) {
-    await failRequests(page, '/entitlement');
-    await openApp(page, seededAccounts.subscriber);
-    await navigateTo(page, 'Subscription');
-    await page.getByText('We couldn’t load your subscription').waitFor();
+  async 'subscription-offline'(page) {
+    await openSubscription(page);
+    await expectText(page, 'Goodstead Premium');
+    await setOffline(page, true);
+    await expectText(page, 'This is your saved copy');
   },
+  ...createQueryScenarios('subscription', {
+    open: openSubscription,
+    path: '/entitlement',
+  }),
 };
