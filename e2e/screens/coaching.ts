@@ -51,6 +51,11 @@ async function openFlaggedMember(page: Page) {
   await expectText(page, 'Add a session');
 }
 
+async function openPicker(page: Page) {
+  await openFlaggedMember(page);
+  await page.getByRole('button', {name: 'Swap'}).first().click();
+}
+
 async function addSession(page: Page) {
   await openFlaggedMember(page);
   await page.getByRole('button', {name: 'Add a session'}).first().click();
@@ -157,9 +162,18 @@ export const coachingScenarios: ScreenScenarios = {
     await expectText(page, 'Resolve flag');
   },
   async 'member-picker'(page) {
-    await openFlaggedMember(page);
-    await page.getByRole('button', {name: 'Swap'}).first().click();
+    await openPicker(page);
     await page.getByRole('radio').first().waitFor();
+  },
+  ...createQueryScenarios('member-picker', {
+    open: openPicker,
+    path: '/members/*/safe-videos',
+    isSection: true,
+  }),
+  async 'member-picker-no-match'(page) {
+    await openPicker(page);
+    await page.getByRole('textbox', {name: 'Search videos'}).fill('kayaking');
+    return expectText(page, 'No suitable video matches');
   },
   async 'member-edited'(page) {
     await addSession(page);

@@ -75,7 +75,11 @@ export function SafeVideoPicker({
       />
       <StaleDataBanner query={query} offlineMessage={t('offline')} />
       {!videos && (
-        <QueryFallback query={query} errorTitle={t('picker.loadError')} />
+        <QueryFallback
+          isSection
+          query={query}
+          errorTitle={t('picker.loadError')}
+        />
       )}
       {videos?.length === 0 && (
         <Text color="textSecondary">{t('picker.noMatch')}</Text>
