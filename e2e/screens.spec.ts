@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {accountScenarios} from './screens/account';
 import {billingScenarios} from './screens/billing';
 import {coachingScenarios} from './screens/coaching';
@@ -102,6 +102,13 @@ async function applyVariant(
   );
 }
 
+/** Does not wait for `subject`: a loading state ends when its request times out. */
+async function scrollIntoView(subject: Locator) {
+  await subject.evaluateAll(elements =>
+    elements[0]?.scrollIntoView({block: 'center'}),
+  );
+}
+
 async function findSeriousViolations(page: Page) {
   // Captions are drawn by the app, and scroll views are reached by touch rather than keyboard.
   const {violations} = await new AxeBuilder({page})
@@ -128,9 +135,7 @@ test.describe('acceptance check 11: text size', () => {
         for (const variant of VARIANTS) {
           await applyVariant(page, variant, isLandscape);
           if (subject) {
-            await subject.evaluate(element =>
-              element.scrollIntoView({block: 'center'}),
-            );
+            await scrollIntoView(subject);
           }
           if (screenshotDirectory) {
             await page.screenshot({

@@ -38,10 +38,20 @@ async function stubSeededFeed(page: Page, account) {
   return posts;
 }
 
+async function waitForSeededPost(page: Page) {
+  await expectText(page, SAMPLE_TEXT);
+  const photoButton = page
+    .getByRole('button', {name: 'Open the photo'})
+    .first();
+  await photoButton
+    .locator('img')
+    .evaluate((image: HTMLImageElement) => image.decode());
+}
+
 async function openSeededFeed(page: Page) {
   const posts = await stubSeededFeed(page, subscriber);
   await openFeed(page, subscriber);
-  await expectText(page, SAMPLE_TEXT);
+  await waitForSeededPost(page);
   return posts;
 }
 
@@ -185,7 +195,7 @@ export const communityScenarios: ScreenScenarios = {
   async 'photo-error'(page) {
     await failRequests(page, '/photo.jpg');
     await openStubbedPhoto(page);
-    await expectText(page, 'This photo can’t be shown');
+    await expectText(page, 'We couldn’t load this photo');
   },
   async 'photo-zoomed'(page) {
     await openPhoto(page);
@@ -275,6 +285,6 @@ export const communityScenarios: ScreenScenarios = {
     await stubSeededFeed(page, coach);
     await openModeration(page);
     await pressButton(page, 'Read feed');
-    await expectText(page, SAMPLE_TEXT);
+    await waitForSeededPost(page);
   },
 };

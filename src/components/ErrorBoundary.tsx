@@ -1,4 +1,5 @@
 import {Component, type PropsWithChildren, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {i18n} from '../i18n/i18n';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
@@ -26,15 +27,17 @@ export class ErrorBoundary extends Component<
     }
     return (
       <ScrollScreen>
-        <EmptyState
-          scene="error"
-          title={i18n.t('crash.title')}
-          message={i18n.t('crash.message')}>
-          <Button
-            label={i18n.t('crash.action')}
-            onPress={() => this.setState({hasError: false})}
-          />
-        </EmptyState>
+        <View className="grow justify-center">
+          <EmptyState
+            scene="error"
+            title={i18n.t('crash.title')}
+            message={i18n.t('crash.message')}>
+            <Button
+              label={i18n.t('crash.action')}
+              onPress={() => this.setState({hasError: false})}
+            />
+          </EmptyState>
+        </View>
       </ScrollScreen>
     );
   }

@@ -78,13 +78,13 @@ export function Sheet({
               }
               onContentSizeChange={(_width, height) => setContentHeight(height)}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{gap: 12, padding: 20, paddingBottom: 8}}>
+              contentContainerStyle={{gap: 12, padding: 20, paddingBottom: 4}}>
               <Text variant="heading">{title}</Text>
               {children}
             </ScrollView>
             {footer && (
               <View
-                className={`gap-2 border-t px-5 pt-2 ${isScrollable ? 'border-border-strong' : 'border-surface'}`}>
+                className={`gap-2 border-t px-5 pt-3 ${isScrollable ? 'border-border-strong' : 'border-surface'}`}>
                 {footer}
               </View>
             )}

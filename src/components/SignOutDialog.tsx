@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {signOut} from '../store/authSessionThunks';
 import {useAppDispatch, useAppSelector} from '../store/store';
 import {ConfirmDialog} from './ConfirmDialog';
-import {NoticeBanner} from './NoticeBanner';
 
 interface SignOutDialogProps {
   isVisible: boolean;
@@ -20,25 +19,21 @@ export function SignOutDialog({
   const {t} = useTranslation('settings');
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector(state => state.outbox.length);
+  const hasUnsent = unsentCount > 0;
   return (
     <ConfirmDialog
       isVisible={isVisible}
-      title={t('signOut.title')}
-      message={message}
-      confirmLabel={t(
-        unsentCount > 0 ? 'signOut.confirmAnyway' : 'signOut.label',
-      )}
+      title={
+        hasUnsent
+          ? t('signOut.unsentTitle', {count: unsentCount})
+          : t('signOut.title')
+      }
+      message={hasUnsent ? t('signOut.unsentMessage') : message}
+      confirmLabel={t(hasUnsent ? 'signOut.confirmAnyway' : 'signOut.label')}
       cancelLabel={t('signOut.cancel')}
-      isDestructive={unsentCount > 0}
+      isDestructive={hasUnsent}
       onConfirm={() => dispatch(signOut())}
       onCancel={onCancel}>
-      {unsentCount > 0 && (
-        <NoticeBanner
-          tone="warning"
-          title={t('signOut.unsentTitle', {count: unsentCount})}
-          message={t('signOut.unsentMessage')}
-        />
-      )}
       {children}
     </ConfirmDialog>
   );

@@ -4,11 +4,11 @@ import {RestoreRow} from '../../components/billing/RestoreRow';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
-import {Skeleton} from '../../components/Skeleton';
 import {StaleDataBanner} from '../../components/StaleDataBanner';
 import {Text} from '../../components/Text';
 import {useEntitlementQuery} from '../../hooks/billingQueries';
 import {FreePlanCard} from './components/FreePlanCard';
+import {PlanCardSkeleton} from './components/PlanCardSkeleton';
 import {PremiumPlanCard} from './components/PremiumPlanCard';
 import {StoreLinkRow} from './components/StoreLinkRow';
 
@@ -23,11 +23,7 @@ export function SubscriptionScreen() {
         <QueryFallback
           query={query}
           errorTitle={t('subscription.loadError')}
-          skeleton={
-            <Skeleton>
-              <View className="h-96 rounded-card bg-border" />
-            </Skeleton>
-          }
+          skeleton={<PlanCardSkeleton />}
         />
       )}
       {entitlement?.active && <PremiumPlanCard entitlement={entitlement} />}

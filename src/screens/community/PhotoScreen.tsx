@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useState} from 'react';
@@ -29,9 +30,13 @@ export function PhotoScreen({route}: RootScreenProps<'Photo'>) {
         <NavigationHeader title={t('photo.title')} dismissal="close" />
         {status === 'failed' ? (
           <View className="flex-1 justify-center px-4">
-            <EmptyState scene="error" title={t('photo.unavailable')}>
+            <EmptyState
+              scene="error"
+              title={t('photo.errorTitle')}
+              message={t('common:loadError.message')}>
               <Button
                 label={t('common:actions.retry')}
+                icon={RefreshCw}
                 onPress={() => setStatus('loading')}
               />
             </EmptyState>

@@ -16,35 +16,37 @@ const artworkStyle: ImageStyle = {
   maxHeight: 210,
 };
 
-/** The artwork on the gradient, above a sheet that holds `children`. */
+/** The artwork on the gradient, above a sheet that holds `children`. Close stays in view. */
 export function PaywallLayout({children}: PropsWithChildren) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
   return (
     <Screen background="gradient">
-      <ScrollView bounces={false} contentContainerStyle={{flexGrow: 1}}>
-        <View className="min-h-[120px] grow justify-center">
-          <Image
-            aria-hidden
-            source={sceneArtwork.premium}
-            resizeMode="contain"
-            style={artworkStyle}
+      <View className="flex-1">
+        <View className="absolute right-4 top-1 z-10">
+          <IconButton
+            icon={X}
+            accessibilityLabel={t('actions.close')}
+            onPress={navigation.goBack}
           />
-          <View className="absolute right-4 top-1">
-            <IconButton
-              icon={X}
-              accessibilityLabel={t('actions.close')}
-              onPress={navigation.goBack}
+        </View>
+        <ScrollView bounces={false} contentContainerStyle={{flexGrow: 1}}>
+          <View className="min-h-[120px] grow justify-center">
+            <Image
+              aria-hidden
+              source={sceneArtwork.premium}
+              resizeMode="contain"
+              style={artworkStyle}
             />
           </View>
-        </View>
-        <View
-          className="gap-3 rounded-t-hero bg-surface px-4 pt-6"
-          style={{paddingBottom: Math.max(bottom, 8)}}>
-          {children}
-        </View>
-      </ScrollView>
+          <View
+            className="gap-3 rounded-t-hero bg-surface px-4 pt-6"
+            style={{paddingBottom: Math.max(bottom, 8)}}>
+            {children}
+          </View>
+        </ScrollView>
+      </View>
     </Screen>
   );
 }
