@@ -53,7 +53,10 @@ export const programmeScenarios: ScreenScenarios = {
     await expectText(page, 'Up next');
   },
   ...createQueryScenarios('home', {
-    open: page => openApp(page, seededAccounts.subscriber),
+    async open(page) {
+      await openApp(page, seededAccounts.subscriber);
+      await expectText(page, 'Today’s routine');
+    },
     path: '/programme',
   }),
   async 'home-offline'(page) {

@@ -132,6 +132,7 @@ describe('the next-day question', () => {
     await pressButton('Worse');
 
     expect(await screen.findByText(/your coach hasn’t seen it/)).toBeVisible();
+    expect(screen.queryByText(/telling your coach/)).toBeNull();
   });
 
   test('sends an offline answer on reconnect', async () => {

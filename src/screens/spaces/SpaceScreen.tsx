@@ -81,7 +81,11 @@ export function SpaceScreen({
       message={t('emptyMessage')}
     />
   ) : (
-    <QueryFallback query={catalogueQuery} errorTitle={t('loadError')} />
+    <QueryFallback
+      isSection
+      query={catalogueQuery}
+      errorTitle={t('loadError')}
+    />
   );
   return (
     <Screen>

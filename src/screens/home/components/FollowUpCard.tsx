@@ -9,7 +9,7 @@ import {NoticeBanner} from '../../../components/NoticeBanner';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useOutbox} from '../../../hooks/useOutbox';
+import {useOutbox, useOutboxEntries} from '../../../hooks/useOutbox';
 import {useTheme} from '../../../themes/useTheme';
 import {formatPainAreas} from '../../../utils/programme';
 import {showToast} from '../../../utils/toast';
@@ -23,11 +23,15 @@ export function FollowUpCard({flag}: {flag: CareState['followUpQuestion']}) {
   const isOnline = useIsOnline();
   const answers = useOutbox('answerFollowUp');
   const [isAdviceVisible, setIsAdviceVisible] = useState(false);
-  const advice = t('followUp.worse.message', {
-    coachStatus: t(
-      `followUp.worse.${isOnline ? 'coachOnline' : 'coachOffline'}`,
-    ),
-  });
+  const isRefused = useOutboxEntries('answerFollowUp').some(
+    entry => entry.errorCode !== null,
+  );
+  // Discarding a refused answer brings `flag` back. In neither case is the coach being told.
+  const coachStatus =
+    isRefused || flag
+      ? ''
+      : t(`followUp.worse.${isOnline ? 'coachOnline' : 'coachOffline'}`);
+  const advice = t('followUp.worse.message', {coachStatus}).trim();
   useAnnouncement(isAdviceVisible ? advice : null);
 
   function sendAnswer(flagId: string, answer: FollowUpAnswer): void {

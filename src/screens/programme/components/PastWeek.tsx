@@ -25,7 +25,7 @@ export function PastWeek({query, onReturn}: PastWeekProps) {
   );
   if (!query.data) {
     return (
-      <QueryFallback query={query} errorTitle={t('week.loadError')}>
+      <QueryFallback isSection query={query} errorTitle={t('week.loadError')}>
         {returnButton}
       </QueryFallback>
     );

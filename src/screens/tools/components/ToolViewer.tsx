@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AdaptiveRow} from '../../../components/AdaptiveRow';
 import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {EmptyState} from '../../../components/EmptyState';
 import {Footer} from '../../../components/Footer';
@@ -45,12 +46,17 @@ export function ToolViewer({download}: {download: Download}) {
   if (isUnreadable || uriQuery.isError) {
     return (
       <ScrollScreen header={header}>
-        <EmptyState
-          scene="error"
-          title={t('openErrorTitle')}
-          message={t('openErrorMessage')}>
-          <Button label={t('downloadAgain')} onPress={removeMutation.mutate} />
-        </EmptyState>
+        <Card>
+          <EmptyState
+            scene="error"
+            title={t('openErrorTitle')}
+            message={t('openErrorMessage')}>
+            <Button
+              label={t('downloadAgain')}
+              onPress={removeMutation.mutate}
+            />
+          </EmptyState>
+        </Card>
       </ScrollScreen>
     );
   }
