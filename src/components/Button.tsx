@@ -55,12 +55,14 @@ export function Button({
   accessibilityLabel = label,
   className = '',
 }: ButtonProps) {
-  const {colors} = useTheme();
+  const {colors, isExtraLargeText} = useTheme();
   const {className: variantClassName, color} = isDisabled
     ? disabledVariant
     : variants[variant];
   const heightClassName =
     isSmall || variant === 'text' ? 'min-h-12' : 'min-h-14';
+  // An outline icon gives its width to a label that could wrap. A filled one is the Play mark.
+  const hasRoomForIcon = !isExtraLargeText || isSmall || isIconFilled;
   return (
     <Pressable
       role="button"
@@ -70,7 +72,7 @@ export function Button({
       onPress={() => onPress()}
       className={`min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-hero py-2 ${heightClassName} ${isSmall ? 'px-4' : 'px-5'} ${variantClassName} ${className}`}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && (
+      {icon && hasRoomForIcon && !isBusy && (
         <Icon
           icon={icon}
           color={color}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {type ColorName, shadows} from '../themes/colors';
+import {useTheme} from '../themes/useTheme';
 import {CountBadge} from './CountBadge';
 import {Icon, type IconComponent} from './Icon';
 
@@ -36,6 +37,10 @@ export function IconButton({
   count = 0,
 }: IconButtonProps) {
   const {t} = useTranslation();
+  const {colors, isDark} = useTheme();
+  const raisedStyle = isDark
+    ? {borderWidth: 1, borderColor: colors.border}
+    : {boxShadow: shadows.raised};
   const {className, color} = variants[variant];
   return (
     <Pressable
@@ -48,7 +53,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={() => onPress()}
       className={`h-12 w-12 items-center justify-center rounded-full ${className} ${isDisabled ? 'opacity-40' : ''}`}
-      style={variant === 'raised' && {boxShadow: shadows.raised}}>
+      style={variant === 'raised' && raisedStyle}>
       <Icon
         icon={icon}
         color={color}

@@ -14,7 +14,7 @@ export function ShortWeekNotice({programme}: {programme: Programme}) {
   }
   return (
     <NoticeBanner
-      title={t('shortWeek.title')}
+      title={t('shortWeek.title', {count: sessionCount})}
       message={t('shortWeek.message', {count: sessionCount})}>
       <Button
         isSmall

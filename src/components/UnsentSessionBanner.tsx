@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {useOutbox, useOutboxEntries} from '../hooks/useOutbox';
 import {Button} from './Button';
 import {NoticeBanner} from './NoticeBanner';
@@ -22,17 +23,19 @@ export function UnsentSessionBanner() {
       tone="danger"
       title={t('unsent.title')}
       message={t('unsent.message')}>
-      <Button
-        isSmall
-        label={t('common:actions.retry')}
-        onPress={() => refusedEntries.forEach(entry => retry(entry.id))}
-      />
-      <Button
-        isSmall
-        variant="dangerOutline"
-        label={t('unsent.discard')}
-        onPress={() => refusedEntries.forEach(entry => discard(entry.id))}
-      />
+      <View className="w-full flex-row flex-wrap gap-2">
+        <Button
+          isSmall
+          label={t('common:actions.retry')}
+          onPress={() => refusedEntries.forEach(entry => retry(entry.id))}
+        />
+        <Button
+          isSmall
+          variant="dangerOutline"
+          label={t('unsent.discard')}
+          onPress={() => refusedEntries.forEach(entry => discard(entry.id))}
+        />
+      </View>
     </NoticeBanner>
   );
 }

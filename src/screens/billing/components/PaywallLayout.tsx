@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sceneArtwork} from '../../../assets/artwork';
 import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
+import {useTheme} from '../../../themes/useTheme';
 
 // Absolute, so that the artwork takes the height that the sheet leaves and adds none.
 const artworkStyle: ImageStyle = {
@@ -21,10 +22,17 @@ export function PaywallLayout({children}: PropsWithChildren) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
+  // Large text always scrolls, so Close gets a row of its own in place of the artwork.
+  const {isLargeText} = useTheme();
   return (
     <Screen background="gradient">
       <View className="flex-1">
-        <View className="absolute right-4 top-1 z-10">
+        <View
+          className={
+            isLargeText
+              ? 'items-end px-4 pb-2 pt-1'
+              : 'absolute right-4 top-1 z-10'
+          }>
           <IconButton
             icon={X}
             accessibilityLabel={t('actions.close')}
@@ -32,16 +40,18 @@ export function PaywallLayout({children}: PropsWithChildren) {
           />
         </View>
         <ScrollView bounces={false} contentContainerStyle={{flexGrow: 1}}>
-          <View className="min-h-[120px] grow justify-center">
-            <Image
-              aria-hidden
-              source={sceneArtwork.premium}
-              resizeMode="contain"
-              style={artworkStyle}
-            />
-          </View>
+          {!isLargeText && (
+            <View className="min-h-[120px] grow justify-center">
+              <Image
+                aria-hidden
+                source={sceneArtwork.premium}
+                resizeMode="contain"
+                style={artworkStyle}
+              />
+            </View>
+          )}
           <View
-            className="gap-3 rounded-t-hero bg-surface px-4 pt-6"
+            className={`gap-3 rounded-t-hero bg-surface px-4 pt-6 ${isLargeText ? 'grow' : ''}`}
             style={{paddingBottom: Math.max(bottom, 8)}}>
             {children}
           </View>
