@@ -20,7 +20,7 @@ SELECT_VERSION = select(
 
 
 def get_catalogue_version() -> str:
-    """Return a value that changes when an item is edited, or a scheduled item becomes visible."""
+    """Return a value that changes with any published item, and when a scheduled one appears."""
     revision_id, scheduled_count = execute_statement(
         SELECT_VERSION, {"now": get_current_time()}
     ).one()

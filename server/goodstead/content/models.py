@@ -105,7 +105,7 @@ class Space(Base):
 
 
 class CatalogueRevision(Base):
-    """One row. A trigger replaces its id at the commit of any change to content_items."""
+    """One row. A trigger replaces its id when a change to a published item commits."""
 
     __tablename__ = "catalogue_revision"
 

@@ -4,7 +4,7 @@ Each row takes a group, then a discipline in that group, then a video in that di
 prefers what was planned least recently, so that the programme rotates.
 """
 
-from collections.abc import Collection, Hashable, Iterable, Iterator, Sequence
+from collections.abc import Collection, Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
@@ -81,7 +81,7 @@ def fill_slots(
     discipline_ids = [
         discipline_id
         for discipline_id in DisciplineId
-        if any(iterate_selectable_videos(context, discipline_id))
+        if has_selectable_video(context, discipline_id)
     ]
     rows = [row for row in slots if row]
     index = 0
@@ -96,11 +96,10 @@ def fill_slots(
     return rows
 
 
-def iterate_selectable_videos(
-    context: SelectionContext, discipline_id: DisciplineId
-) -> Iterator[Video]:
-    videos = context.videos.by_discipline[discipline_id]
-    return (video for video in videos if is_selectable(video, context.member))
+def has_selectable_video(context: SelectionContext, discipline_id: DisciplineId) -> bool:
+    # The easiest videos are last, and the most likely to qualify.
+    videos = reversed(context.videos.by_discipline[discipline_id])
+    return any(is_selectable(video, context.member) for video in videos)
 
 
 def choose_row(
@@ -111,7 +110,7 @@ def choose_row(
         *(PastPick(context.week_start, row.video.id, row.video.discipline_id) for row in rows),
     ]
     discipline_id = choose_discipline(context, picks, discipline_ids)
-    video = choose_video(context, picks, iterate_selectable_videos(context, discipline_id))
+    video = choose_video(context, picks, discipline_id)
     return PlanRow(video, get_reasons(video, context.member, context.favoured_groups))
 
 
@@ -163,14 +162,21 @@ def alternate_goal_disciplines(
 
 
 def choose_video(
-    context: SelectionContext, picks: list[PastPick], videos: Iterable[Video]
+    context: SelectionContext, picks: list[PastPick], discipline_id: DisciplineId
 ) -> Video:
     min_duration_sec = context.member.session_minutes * 60 / 2
     recent_week_start = context.week_start - REPEAT_INTERVAL
     last_weeks = {pick.video_id: pick.week_start for pick in picks}
     last_indexes = get_last_indexes(pick.video_id for pick in picks)
+    candidates = []
+    for video in context.videos.by_discipline[discipline_id]:
+        if is_selectable(video, context.member):
+            candidates.append(video)
+            # The list is sorted by level and title, so no later video can outrank this one.
+            if video.id not in last_weeks and video.duration_sec >= min_duration_sec:
+                break
     return min(
-        videos,
+        candidates,
         key=lambda video: (
             last_weeks.get(video.id) == context.week_start,
             video.duration_sec < min_duration_sec,

@@ -45,15 +45,20 @@ VIDEO_COLUMNS = [
 SELECT_VIDEOS = select(*VIDEO_COLUMNS).where(IS_VIDEO)
 
 
+def get_sort_key(video: Video) -> tuple[int, str, uuid.UUID]:
+    return -video.level.rank, video.title, video.id
+
+
 class VideoIndex:
     """The videos, arranged for look-up. Requests share an instance, so they must not change it."""
 
     def __init__(self, videos: Iterable[Video]) -> None:
         self.by_id: dict[uuid.UUID, Video] = {video.id: video for video in videos}
+        # Each list is in the order of `get_sort_key`.
         self.by_discipline: dict[DisciplineId | None, list[Video]] = {
             discipline_id: [] for discipline_id in [*DisciplineId, None]
         }
-        for video in self.by_id.values():
+        for video in sorted(self.by_id.values(), key=get_sort_key):
             self.by_discipline[video.discipline_id].append(video)
 
     @cached_property
@@ -75,5 +80,5 @@ def load_video_index(version: str) -> VideoIndex:
 
 
 def get_video_index() -> VideoIndex:
-    """Return the current videos, including the unpublished ones that earlier weeks refer to."""
+    """Return the videos. Unpublished ones can be out of date, and are there for past weeks."""
     return load_video_index(get_catalogue_version())

@@ -17,7 +17,9 @@ def upgrade() -> None:
     op.execute("""
         CREATE FUNCTION replace_catalogue_revision() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
-            UPDATE catalogue_revision SET id = gen_random_uuid();
+            IF 'published' IN (OLD.status, NEW.status) THEN
+                UPDATE catalogue_revision SET id = gen_random_uuid();
+            END IF;
             RETURN NULL;
         END $$
     """)

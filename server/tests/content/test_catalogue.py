@@ -55,3 +55,21 @@ def test_scheduled_item_appears_at_its_time_despite_etag(member_client):
 
     with time_machine.travel(item.published_at):
         assert len(get_with_etag(member_client, etag).json["items"]) == 1
+
+
+def test_draft_edit_keeps_catalogue_etag(member_client):
+    item = ContentItemFactory(status=ContentStatus.DRAFT)
+    etag = member_client.get("/content").headers["ETag"]
+    item.title = "Renamed"
+    db.session.commit()
+
+    assert get_with_etag(member_client, etag).status_code == 304
+
+
+def test_archived_item_leaves_catalogue_despite_etag(member_client):
+    item = ContentItemFactory()
+    etag = member_client.get("/content").headers["ETag"]
+    item.status = ContentStatus.ARCHIVED
+    db.session.commit()
+
+    assert get_with_etag(member_client, etag).json["items"] == []
