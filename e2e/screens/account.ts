@@ -198,6 +198,10 @@ export const accountScenarios: ScreenScenarios = {
     await openAsMember(page, 'Settings');
     return expectText(page, 'Sign out');
   },
+  ...createQueryScenarios('edit-answer', {
+    open: page => openAsMember(page, 'EditAnswer', {step: 'level'}),
+    path: '/profile',
+  }),
   ...createQueryScenarios('answers', {
     open: page => openAsMember(page, 'Answers'),
     path: '/profile',

@@ -116,6 +116,12 @@ export const coachingScenarios: ScreenScenarios = {
     await expectText(page, 'No messages yet');
   },
   ...createQueryScenarios('thread', {open: openThread, path: MESSAGES_PATH}),
+  async 'thread-offline'(page) {
+    await openThread(page);
+    await expectText(page, 'No reply needed');
+    await setOffline(page, true);
+    await expectText(page, 'You’re offline');
+  },
   async 'thread-flagged'(page) {
     await openFlaggedMember(page);
     await pressButton(page, /Message/);
@@ -126,6 +132,12 @@ export const coachingScenarios: ScreenScenarios = {
     await expectText(page, 'alan@example.com');
   },
   ...createQueryScenarios('members', {open: openMembers, path: '/members'}),
+  async 'members-offline'(page) {
+    await openMembers(page);
+    await expectText(page, 'alan@example.com');
+    await setOffline(page, true);
+    await expectText(page, 'You’re offline');
+  },
   async 'members-empty'(page) {
     await stubResponse(page, '/members', EMPTY_PAGE);
     await openMembers(page);

@@ -25,6 +25,9 @@ import type {ScreenScenarios} from './ScreenScenario';
 
 const {subscriber, coach} = seededAccounts;
 const SAMPLE_TEXT = 'All the way round the reservoir';
+const RESTRICTED_MEMBERS = {
+  items: [{id: randomUUID(), name: 'Ray T.', isCoach: false}],
+};
 const DRAFT = 'Took the stairs at the station today, both flights!';
 
 /** Leaves out the posts of parallel tests, which are newer than the seeded ones. */
@@ -86,6 +89,16 @@ async function openBlockedMembers(page: Page) {
 async function openModeration(page: Page) {
   await openApp(page, coach);
   await openTab(page, 'Moderation');
+}
+
+async function openSuspendedMembers(page: Page) {
+  await openModeration(page);
+  await pressButton(page, 'Suspended members');
+}
+
+async function openCoachFeed(page: Page) {
+  await openModeration(page);
+  await pressButton(page, 'Read feed');
 }
 
 export const communityScenarios: ScreenScenarios = {
@@ -234,6 +247,13 @@ export const communityScenarios: ScreenScenarios = {
     await navigateTo(page, 'BlockedMembers');
     await expectText(page, 'David O.');
   },
+  async 'blocked-members-offline'(page) {
+    await stubResponse(page, '/blocks', RESTRICTED_MEMBERS);
+    await openBlockedMembers(page);
+    await expectText(page, 'Ray T.');
+    await setOffline(page, true);
+    await expectText(page, 'You’re offline');
+  },
   async 'blocked-members-empty'(page) {
     await openBlockedMembers(page);
     await expectText(page, 'You haven’t blocked anyone');
@@ -268,23 +288,42 @@ export const communityScenarios: ScreenScenarios = {
     await expectText(page, 'Suspend posting');
   },
   async 'suspended-members'(page) {
-    await stubResponse(page, '/moderation/suspensions', {
-      items: [{id: randomUUID(), name: 'Ray T.', isCoach: false}],
-    });
-    await openModeration(page);
-    await pressButton(page, 'Suspended members');
+    await stubResponse(page, '/moderation/suspensions', RESTRICTED_MEMBERS);
+    await openSuspendedMembers(page);
     await expectText(page, 'Allow posting');
   },
   async 'suspended-members-empty'(page) {
     await stubResponse(page, '/moderation/suspensions', {items: []});
-    await openModeration(page);
-    await pressButton(page, 'Suspended members');
+    await openSuspendedMembers(page);
     await expectText(page, 'Nobody is suspended');
+  },
+  ...createQueryScenarios('suspended-members', {
+    open: openSuspendedMembers,
+    path: '/moderation/suspensions',
+  }),
+  async 'suspended-members-offline'(page) {
+    await stubResponse(page, '/moderation/suspensions', RESTRICTED_MEMBERS);
+    await openSuspendedMembers(page);
+    await expectText(page, 'Allow posting');
+    await setOffline(page, true);
+    await expectText(page, 'You’re offline');
+  },
+  ...createQueryScenarios('coach-feed', {open: openCoachFeed, path: '/posts'}),
+  async 'coach-feed-empty'(page) {
+    await stubResponse(page, '/posts', {items: [], nextCursor: null});
+    await openCoachFeed(page);
+    await expectText(page, 'Be the first to say hello.');
+  },
+  async 'coach-feed-offline'(page) {
+    await stubSeededFeed(page, coach);
+    await openCoachFeed(page);
+    await waitForSeededPost(page);
+    await setOffline(page, true);
+    await expectText(page, 'You’re offline');
   },
   async 'coach-feed'(page) {
     await stubSeededFeed(page, coach);
-    await openModeration(page);
-    await pressButton(page, 'Read feed');
+    await openCoachFeed(page);
     await waitForSeededPost(page);
   },
 };

@@ -33,6 +33,14 @@ export const notificationScenarios: ScreenScenarios = {
     await openSettings(page);
     await expectText(page, 'Email after a quiet week');
   },
+  async 'settings-denied'(page) {
+    await openSettings(page);
+    await page.evaluate(() => {
+      Notification.requestPermission = async () => 'denied';
+    });
+    await pressButton(page, 'Turn on notifications');
+    await expectText(page, 'Your phone is blocking them');
+  },
   'settings-on': openSettingsWithPermission,
   async 'reminder-time'(page) {
     await openSettingsWithPermission(page);
