@@ -51,7 +51,9 @@ class User(Base):
         Index(None, "role", "created_at"),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         # The coaches' member directory: its order, and its search for any part of a word.
-        Index(None, "search_text", "id"),
+        Index(
+            None, "search_text", "id", postgresql_include=["display_name", "email", "deleted_at"]
+        ),
         Index(
             "ix_users_search",
             "search_text",

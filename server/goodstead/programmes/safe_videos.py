@@ -15,17 +15,24 @@ from goodstead.statements import execute_statement
 SELECT_NORMALIZED_TEXT = select(func.normalize_search_text(bindparam("text", type_=Text)))
 
 
-def search_videos(search: str) -> Sequence[Video]:
-    videos = get_video_index().by_search_text
+def search_videos(search: str) -> Iterator[Video]:
+    """Yield by title the videos whose search text contains every word of `search`."""
+    videos, texts = get_video_index().search_columns
+    indexes: Sequence[int] = range(len(texts))
     for word in execute_statement(SELECT_NORMALIZED_TEXT, {"text": search}).scalar_one().split():
-        videos = [video for video in videos if word in video.search_text]
-    return videos
+        indexes = [index for index in indexes if word in texts[index]]
+    return (videos[index] for index in indexes)
 
 
-def order_by_fit(videos: Sequence[Video], max_duration_sec: int) -> Iterator[Video]:
-    # A draft has no duration until its file is processed.
-    yield from (video for video in videos if (video.duration_sec or 0) <= max_duration_sec)
-    yield from (video for video in videos if (video.duration_sec or 0) > max_duration_sec)
+def order_by_fit(videos: Iterable[Video], max_duration_sec: int) -> Iterator[Video]:
+    longer_videos = []
+    for video in videos:
+        # A draft has no duration until its file is processed.
+        if (video.duration_sec or 0) <= max_duration_sec:
+            yield video
+        else:
+            longer_videos.append(video)
+    yield from longer_videos
 
 
 def list_safe_videos(

@@ -62,9 +62,10 @@ class VideoIndex:
             self.by_discipline[video.discipline_id].append(video)
 
     @cached_property
-    def by_search_text(self) -> list[Video]:
-        """The videos by title, ignoring case and accents."""
-        return sorted(self.by_id.values(), key=lambda video: (video.search_text, video.id))
+    def search_columns(self) -> tuple[list[Video], list[str]]:
+        """The videos by title, and their search texts, which are faster to scan on their own."""
+        videos = sorted(self.by_id.values(), key=lambda video: (video.search_text, video.id))
+        return videos, [video.search_text for video in videos]
 
 
 def load_videos() -> Sequence[Any]:

@@ -61,7 +61,12 @@ def upgrade() -> None:
     op.add_column(
         "users", sa.Column("search_text", sa.Text(collation="C"), search_text, nullable=False)
     )
-    op.create_index("ix_users_search_text_id", "users", ["search_text", "id"])
+    op.create_index(
+        "ix_users_search_text_id",
+        "users",
+        ["search_text", "id"],
+        postgresql_include=["display_name", "email", "deleted_at"],
+    )
     op.create_index(
         "ix_users_search",
         "users",
