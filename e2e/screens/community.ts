@@ -312,7 +312,7 @@ export const communityScenarios: ScreenScenarios = {
   async 'coach-feed-empty'(page) {
     await stubResponse(page, '/posts', {items: [], nextCursor: null});
     await openCoachFeed(page);
-    await expectText(page, 'Be the first to say hello.');
+    await expectText(page, 'No posts yet');
   },
   async 'coach-feed-offline'(page) {
     await stubSeededFeed(page, coach);

@@ -234,6 +234,16 @@ export const libraryScenarios: ScreenScenarios = {
     await openTool(page);
     await expect(page.getByRole('img', {name: 'Page 1 of 2'})).toBeVisible();
   },
+  async 'tool-viewer-remove'(page) {
+    await openTool(page);
+    await pressButton(page, 'Remove');
+    await expectText(page, 'Remove this download?');
+  },
+  async 'tool-viewer-unavailable'(page) {
+    await openApp(page, subscriber);
+    await navigateTo(page, 'Tool', {contentId: randomUUID()});
+    await expectText(page, 'no longer available');
+  },
   async 'tool-viewer-loading'(page) {
     await stallRequests(page, '/content/*');
     await openTool(page);

@@ -70,6 +70,13 @@ export const playerScenarios: ScreenScenarios = {
     await pressButton(page, 'Close the player');
     await expect(page.getByText('Yes, something hurts')).toBeVisible();
   },
+  async ended(page) {
+    await openPlayer(page);
+    await page.locator('video').evaluate(video => {
+      video.currentTime = video.duration - 1;
+    });
+    await expectText(page, 'That’s the end of the video');
+  },
   async unwell(page) {
     await openPlayer(page);
     await pressButton(page, 'I feel unwell');

@@ -9,6 +9,7 @@ import {
   openTab,
   pressButton,
   setOffline,
+  stallRequests,
   stubResponse,
 } from '../support/app';
 import {
@@ -150,6 +151,18 @@ export const programmeScenarios: ScreenScenarios = {
     await failRequests(page, '/programme');
     await pressButton(page, 'Previous week');
     await expectText(page, 'We couldn’t load that week');
+  },
+  async 'week-past-loading'(page) {
+    await openLoadedProgramme(page);
+    await stallRequests(page, '/programme');
+    await pressButton(page, 'Previous week');
+    await expectText(page, /^Loading/);
+  },
+  async 'week-past-offline'(page) {
+    await openLoadedProgramme(page);
+    await setOffline(page, true);
+    await pressButton(page, 'Previous week');
+    await expectText(page, 'This will load by itself when you reconnect');
   },
   async 'week-short-with-flag'(page) {
     const member = await createMember(page);

@@ -8,7 +8,6 @@ import {useFeed} from '../../hooks/useFeed';
 import {useManualRefresh} from '../../hooks/useManualRefresh';
 import {useOutboxEntries} from '../../hooks/useOutbox';
 import {Card} from '../Card';
-import {EmptyState} from '../EmptyState';
 import {loadNextPage} from '../NextPageButton';
 import {QueryFallback} from '../QueryFallback';
 import {SkeletonRows} from '../SkeletonRows';
@@ -24,11 +23,10 @@ const SCROLL_ANCHORING = {minIndexForVisible: 0, autoscrollToTopThreshold: 10};
 
 interface FeedProps {
   header?: ReactNode;
-  /** The button of the empty state. */
-  emptyAction?: ReactNode;
+  emptyState: ReactNode;
 }
 
-export function Feed({header, emptyAction}: FeedProps) {
+export function Feed({header, emptyState}: FeedProps) {
   const {t} = useTranslation('community');
   const feed = useFeed();
   const queuedEntries = useOutboxEntries('createPost');
@@ -85,16 +83,7 @@ export function Feed({header, emptyAction}: FeedProps) {
                 skeleton={<SkeletonRows leading="avatar" />}
               />
             )}
-            {isEmpty && (
-              <Card>
-                <EmptyState
-                  scene="emptyCommunity"
-                  title={t('feed.emptyTitle')}
-                  message={t('feed.emptyMessage')}>
-                  {emptyAction}
-                </EmptyState>
-              </Card>
-            )}
+            {isEmpty && <Card>{emptyState}</Card>}
           </View>
         }
         ListFooterComponent={

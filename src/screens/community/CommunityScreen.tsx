@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Feed} from '../../components/community/Feed';
+import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {usePostingStatusQuery} from '../../hooks/communityQueries';
@@ -34,7 +35,14 @@ export function CommunityScreen() {
             action={renderComposeButton(t('feed.newPost'))}
           />
         }
-        emptyAction={renderComposeButton(t('feed.emptyAction'))}
+        emptyState={
+          <EmptyState
+            scene="emptyCommunity"
+            title={t('feed.emptyTitle')}
+            message={t('feed.emptyMessage')}>
+            {renderComposeButton(t('feed.emptyAction'))}
+          </EmptyState>
+        }
       />
     </Screen>
   );

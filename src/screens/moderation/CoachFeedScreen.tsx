@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Feed} from '../../components/community/Feed';
+import {EmptyState} from '../../components/EmptyState';
 import {NavigationHeader} from '../../components/NavigationHeader';
 import {Screen} from '../../components/Screen';
 
@@ -8,7 +9,15 @@ export function CoachFeedScreen() {
   return (
     <Screen>
       <NavigationHeader title={t('feed.title')} />
-      <Feed />
+      <Feed
+        emptyState={
+          <EmptyState
+            scene="emptyCommunity"
+            title={t('feed.coachEmptyTitle')}
+            message={t('feed.coachEmptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }
