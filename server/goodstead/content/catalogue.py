@@ -8,14 +8,19 @@ from flask import Response, request
 from sqlalchemy import bindparam, func, select
 
 from goodstead.clock import get_current_time
-from goodstead.content.models import CatalogueRevision, ContentItem
+from goodstead.content.models import CatalogueRevision, ContentItem, ContentStatus
 from goodstead.content.schemas import CatalogueSchema
 from goodstead.extensions import db
 from goodstead.statements import execute_statement
 
 SELECT_VERSION = select(
     CatalogueRevision.id,
-    select(func.count()).where(ContentItem.published_at > bindparam("now")).scalar_subquery(),
+    # Within one revision this count only falls, so no version recurs.
+    select(func.count())
+    .where(
+        ContentItem.status == ContentStatus.PUBLISHED, ContentItem.published_at > bindparam("now")
+    )
+    .scalar_subquery(),
 )
 
 

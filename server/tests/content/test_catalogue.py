@@ -73,3 +73,15 @@ def test_archived_item_leaves_catalogue_despite_etag(member_client):
     db.session.commit()
 
     assert get_with_etag(member_client, etag).json["items"] == []
+
+
+def test_future_dated_draft_does_not_restore_earlier_etag(member_client):
+    item = ContentItemFactory(published_at=get_current_time() + timedelta(minutes=5))
+    etag = member_client.get("/content").headers["ETag"]
+
+    with time_machine.travel(item.published_at):
+        ContentItemFactory(
+            status=ContentStatus.DRAFT, published_at=get_current_time() + timedelta(days=1)
+        )
+
+        assert len(get_with_etag(member_client, etag).json["items"]) == 1
