@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -21,6 +20,7 @@ import {
 } from '../api/coach';
 import {chatKeys} from '../query/chatCache';
 import {cursorPagination, selectPageItems} from '../query/pagination';
+import {useSearchPlaceholder} from './useSearchPlaceholder';
 
 // Socket events stop while Redis is down.
 const INBOX_REFETCH_INTERVAL_MS = 30_000;
@@ -102,12 +102,13 @@ export function useDismissMessages() {
 }
 
 export function useMemberSearchQuery(search: string) {
+  const placeholderData = useSearchPlaceholder();
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: coachKeys.memberSearch(search),
     queryFn: ({pageParam}) => searchMembers(search, pageParam),
     select: selectPageItems,
-    placeholderData: keepPreviousData,
+    placeholderData,
     gcTime: 0,
   });
 }
@@ -157,12 +158,13 @@ export function useEditMemberProgramme(memberId: string) {
 }
 
 export function useSafeVideosQuery(memberId: string, search: string) {
+  const placeholderData = useSearchPlaceholder();
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: coachKeys.safeVideos(memberId, search),
     queryFn: ({pageParam}) => searchSafeVideos(memberId, search, pageParam),
     select: selectPageItems,
-    placeholderData: keepPreviousData,
+    placeholderData,
     gcTime: 0,
   });
 }

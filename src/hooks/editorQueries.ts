@@ -1,6 +1,5 @@
 import {
   type InfiniteData,
-  keepPreviousData,
   skipToken,
   useInfiniteQuery,
   useMutation,
@@ -19,7 +18,7 @@ import {
 import {fetchMediaAsset} from '../api/media';
 import {useServices} from '../native/services';
 import {cursorPagination, selectPageItems} from '../query/pagination';
-import {useIsOnline} from './useIsOnline';
+import {useSearchPlaceholder} from './useSearchPlaceholder';
 
 // Socket events stop while Redis is down, so processing is also polled.
 const PROCESSING_POLL_INTERVAL_MS = 5000;
@@ -43,18 +42,18 @@ function selectContentList(data: InfiniteData<EditorContentPage>) {
 }
 
 export function useEditorContentListQuery(filters: ContentFilters) {
-  const isOnline = useIsOnline();
+  const placeholderData = useSearchPlaceholder();
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: editorKeys.list(filters),
     queryFn: ({pageParam}) => fetchEditorContentPage(filters, pageParam),
     select: selectContentList,
-    // Offline, the previous rows would stay and be taken for the new filters' results.
-    placeholderData: isOnline ? keepPreviousData : undefined,
+    placeholderData,
     gcTime: hasFilters(filters) ? 0 : Infinity,
+    // A refetch requests every loaded page.
     refetchInterval: ({state}) =>
       state.data?.pages[0].hasProcessingMedia
-        ? PROCESSING_POLL_INTERVAL_MS
+        ? PROCESSING_POLL_INTERVAL_MS * state.data.pages.length
         : false,
   });
 }

@@ -16,6 +16,7 @@ import {
   swapSession,
 } from '../api/programme';
 import {applyCareChanges, programmeKeys} from '../query/programmeCache';
+import {reopensFlag} from '../utils/pain';
 import {addSessionLog} from '../utils/programme';
 import {showErrorToast} from '../utils/toast';
 import {profileKeys} from './profileQueries';
@@ -29,7 +30,7 @@ export function useProgrammeQuery() {
   const pendingAnswers = useOutboxEntries('answerFollowUp');
   const addPendingWrites = useCallback(
     (programme: Programme): Programme => {
-      const {doctorFirstReason, followUpQuestion} = programme.care;
+      const {doctorFirstReason, followUpQuestion, hasOpenFlag} = programme.care;
       const isAnswered = pendingAnswers.some(
         ({payload}) => payload.flagId === followUpQuestion?.id,
       );
@@ -41,6 +42,9 @@ export function useProgrammeQuery() {
             ? 'unwell'
             : doctorFirstReason,
           followUpQuestion: isAnswered ? null : followUpQuestion,
+          hasOpenFlag:
+            hasOpenFlag ||
+            pendingAnswers.some(({payload}) => reopensFlag(payload)),
         },
       };
     },

@@ -1,5 +1,5 @@
 import type {FitnessCheck} from '../api/progress';
-import {MIN_FLAGGED_PAIN} from '../utils/pain';
+import {MIN_FLAGGED_PAIN, reopensFlag} from '../utils/pain';
 import {usePendingSessionLogs} from './sessionLogQueries';
 import {useOutboxEntries} from './useOutbox';
 
@@ -9,9 +9,11 @@ export function useCheckStatus(
 ): FitnessCheck['status'] | 'unsent' {
   const logs = usePendingSessionLogs();
   const unwellReports = useOutboxEntries('reportUnwell');
+  const answers = useOutboxEntries('answerFollowUp');
   const results = useOutboxEntries('saveFitnessTestResult');
   if (
     unwellReports.length > 0 ||
+    answers.some(({payload}) => reopensFlag(payload)) ||
     logs.some(log => (log.pain ?? 0) >= MIN_FLAGGED_PAIN)
   ) {
     return 'open-flag';

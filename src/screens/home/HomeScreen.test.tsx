@@ -11,6 +11,7 @@ import {
   createPlannedSession,
   createProgramme,
 } from '../../../jest/programmeFactories';
+import {createProgress} from '../../../jest/progressFactories';
 import {renderApp, startApp} from '../../../jest/renderApp';
 
 const followUpQuestion = {id: 'flag-1', kind: 'pain', painArea: 'knee'};
@@ -116,6 +117,27 @@ describe('the next-day question', () => {
     expect(
       await screen.findByText(/tell your coach when you reconnect/),
     ).toBeVisible();
+  });
+
+  test('restricts the programme while "Worse" waits in the outbox', async () => {
+    await answerOffline('Worse');
+
+    expect(
+      await screen.findByText('We’re keeping things gentle'),
+    ).toBeVisible();
+  });
+
+  test('withdraws the check while "Worse" waits in the outbox', async () => {
+    apiMock.onGet('/progress').reply(200, createProgress());
+    await openHome({care: {followUpQuestion}});
+    await screen.findByText('Start the check');
+    await setConnected(false);
+
+    await pressButton('Worse');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Start the check')).toBeNull(),
+    );
   });
 
   test('is not asked again while its answer waits in the outbox', async () => {
